@@ -1,0 +1,76 @@
+import { countCompletedMalas, getGoalFraction, type Goal } from '@core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Stack } from '@/components/ui/Stack';
+import { useAccountData } from '@/hooks/useAccount';
+import { useEnvironment } from '@/hooks/useAppStores';
+import { useText } from '@/hooks/useText';
+import { formatDuration, formatGoal } from '@/i18n/formatters';
+import { getLiveAmount } from '@/stores/account/accountStore';
+
+interface GoalProgressProps {
+  goal: Goal;
+  isOnGradient?: boolean;
+}
+
+/** Selects whole percents, so most taps do not render it. */
+function GoalBar({ goal, isOnGradient }: GoalProgressProps): ReactNode {
+  const today = useEnvironment('today');
+  const percent = useAccountData((data) => {
+    const count = getLiveAmount(data, today, 'count');
+    const minutes = getLiveAmount(data, today, 'seconds') / 60;
+    return Math.floor(100 * getGoalFraction(goal, { count, minutes }));
+  });
+  return <ProgressBar percent={percent} isOnGradient={isOnGradient} />;
+}
+
+function GoalCaption({ goal, isOnGradient }: GoalProgressProps): ReactNode {
+  const { t } = useText();
+  const today = useEnvironment('today');
+  const achieved = useAccountData((data) => {
+    const amount = getLiveAmount(data, today, goal.type === 'minutes' ? 'seconds' : 'count');
+    return goal.type === 'malas' ? countCompletedMalas(amount) : amount;
+  });
+
+  function formatCaption(): string {
+    const goalText = formatGoal(goal, t);
+    if (goal.type === 'minutes') {
+      return t('chant.timer', { elapsed: formatDuration(achieved), goal: goalText });
+    }
+    return t(achieved >= goal.target ? 'home.goalMet' : 'chant.progress', {
+      achieved,
+      goal: goalText,
+    });
+  }
+
+  return (
+    <AppText
+      color={isOnGradient ? 'onGradient' : 'mutedText'}
+      maxFontSizeMultiplier={1.2}
+      isCentered
+      style={styles.caption}
+    >
+      {formatCaption()}
+    </AppText>
+  );
+}
+
+/** Live progress toward `goal`. For a minutes goal it is the timer. */
+export function GoalProgress(props: GoalProgressProps): ReactNode {
+  return (
+    <Stack gap={6}>
+      <Stack style={styles.bar}>
+        <GoalBar {...props} />
+      </Stack>
+      <GoalCaption {...props} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { width: 220, alignSelf: 'center' },
+  caption: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,69 @@
+import { getMalaNumber, getMalaPosition } from '@core';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import type { ColorName } from '@/constants/theme';
+import { useLiveAmount } from '@/hooks/useAccount';
+import { useText } from '@/hooks/useText';
+import type { Milestone } from '@/stores/chantController';
+
+interface LiveCountProps {
+  size: number;
+  color: ColorName;
+  detailColor: ColorName;
+  /** While a mala is celebrated, its line replaces the bead position. */
+  milestone?: Milestone | null;
+}
+
+/** Today's count above the mala number and bead position. It renders on every tap. */
+export function LiveCount({ size, color, detailColor, milestone }: LiveCountProps): ReactNode {
+  const { t, formatNumber } = useText();
+  const count = useLiveAmount('count');
+  const malaNumber = getMalaNumber(count);
+  const figure = formatNumber(count);
+  const detailSize = size > 72 ? 20 : 16;
+  const malaLabel = useMemo(
+    () => (
+      <AppText variant="strong" size={detailSize} color={color} maxFontSizeMultiplier={1.15}>
+        {t('chant.malaNumber', { number: malaNumber })}
+      </AppText>
+    ),
+    [color, detailSize, malaNumber, t],
+  );
+
+  return (
+    <>
+      <AppText
+        testID="live-count"
+        variant="number"
+        color={color}
+        size={figure.length > 5 ? 0.7 * size : size}
+        maxFontSizeMultiplier={1}
+        isCentered
+      >
+        {figure}
+      </AppText>
+      <AppText
+        color={detailColor}
+        size={detailSize}
+        maxFontSizeMultiplier={1.15}
+        isCentered
+        style={styles.detail}
+      >
+        {milestone?.malaCount ? (
+          t('chant.malasOffered', { count: milestone.malaCount })
+        ) : (
+          <>
+            {malaLabel}
+            {` · ${t('chant.beadPosition', { position: getMalaPosition(count) })}`}
+          </>
+        )}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTodayTally } from '@/hooks/useAccount';
+import { useText } from '@/hooks/useText';
+import type { GroupSummary } from '@/services/groups/groupModels';
+
+export function GroupCard({ group }: { group: GroupSummary }): ReactNode {
+  const { t, formatNumber } = useText();
+  const navigation = useNavigation();
+  const ownTally = useTodayTally();
+  const total = formatNumber(
+    ownTally.count + (group.date === ownTally.date ? group.othersCount : 0),
+  );
+  return (
+    <Touchable
+      label={`${group.name}, ${t('groups.together')}: ${total}`}
+      onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
+    >
+      <Card>
+        <Row>
+          <Avatar name={group.name} size={48} />
+          <Stack isFlexible>
+            <AppText variant="label" maxFontSizeMultiplier={1.5}>
+              {group.name}
+            </AppText>
+            <AppText variant="caption" color="mutedText">
+              {t('amounts.members', { count: group.memberCount })}
+            </AppText>
+          </Stack>
+          <Icon name="chevron-forward" color="mutedText" size={18} />
+        </Row>
+        <Row gap={4} isSpread isWrapping>
+          <AppText color="mutedText">{t('groups.together')}</AppText>
+          <AppText variant="number" size={30} color="accent">
+            {total}
+          </AppText>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
