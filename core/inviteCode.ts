@@ -10,7 +10,7 @@ const BARE_CODE_PATTERN = /^[A-Z0-9]{8}$/;
 const LINK_PATTERN = new RegExp(`/${LINK_PATHS.invite}/([A-Z0-9]{8})\\b`, 'i');
 const HALF_CODE = `[${INVITE_CODE_ALPHABET}]{4}`;
 const LABELLED_CODE_PATTERN = new RegExp(
-  `(?:CODE|कोड)(?: IS| है)?\\W*(${HALF_CODE}[ -]?${HALF_CODE})\\b`,
+  `(?:CODE|कोड)(?: IS| है| लिखें)?\\W*(${HALF_CODE}[ -]?${HALF_CODE})\\b`,
 );
 
 /** Returns the code of the invite link in `text`, or null if `text` has no invite link. */

@@ -37,7 +37,7 @@ const FIXED_COLORS = {
   transparent: 'transparent',
 };
 
-export const PETAL_COLORS = ['#F58A1F', '#FFC533', '#F78FB3', '#FFE3B8'] as const;
+export const PETAL_COLORS = ['#F58A1F', '#FFC533', '#F78FB3', '#FFD9A0'] as const;
 export const TEXT_SHADOW_COLOR = '#000000B3';
 
 interface DeityPalette {
@@ -102,7 +102,8 @@ export type ColorName =
   | 'accent'
   | 'onAccent'
   | 'softAccent'
-  | 'tint';
+  | 'tint'
+  | 'halo';
 
 export interface Theme {
   isDark: boolean;
@@ -127,6 +128,7 @@ export function createTheme(themeKey: ThemeKey, scheme: ColorScheme): Theme {
       ...base,
       ...FIXED_COLORS,
       accent,
+      halo: palette.accentOnDark,
       onAccent: base.background,
       softAccent: `${accent}59`,
       tint: isDark ? palette.tintOnDark : palette.tint,

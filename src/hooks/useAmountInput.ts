@@ -1,4 +1,4 @@
-import { createIntegerInputSchema } from '@core';
+import { createIntegerInputSchema, parseNonNegativeInteger } from '@core';
 import { useState } from 'react';
 
 import { useText } from './useText';
@@ -20,6 +20,7 @@ export interface AmountInput<Unit extends AmountUnit> extends UnitOptions {
   errorMessage: string | undefined;
   selectUnit: (unit: Unit) => void;
   setText: (text: string) => void;
+  setAmount: (amount: number) => void;
   /** Calls `onValid`, or shows the allowed range. */
   submitAmount: (onValid: (amount: number) => void) => void;
 }
@@ -30,12 +31,19 @@ export function useAmountInput<Unit extends AmountUnit>(
   initialUnit: NoInfer<Unit>,
   initialAmount = optionsByUnit[initialUnit].defaultAmount,
 ): AmountInput<Unit> {
-  const { t } = useText();
+  const { t, formatNumber } = useText();
+
+  /** A region that groups digits with full stops gets none, because they would not parse back. */
+  function formatAmount(value: number): string {
+    const groupedText = formatNumber(value);
+    return parseNonNegativeInteger(groupedText) === value ? groupedText : String(value);
+  }
+
   const [unit, selectUnit] = useState(initialUnit);
-  const [textsByUnit, setTextsByUnit] = useState({ [initialUnit]: String(initialAmount) });
+  const [textsByUnit, setTextsByUnit] = useState({ [initialUnit]: formatAmount(initialAmount) });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const options = optionsByUnit[unit];
-  const text = textsByUnit[unit] ?? String(options.defaultAmount);
+  const text = textsByUnit[unit] ?? formatAmount(options.defaultAmount);
   const amount = createIntegerInputSchema(options.maxAmount).safeParse(text).data ?? null;
 
   return {
@@ -50,6 +58,7 @@ export function useAmountInput<Unit extends AmountUnit>(
         : undefined,
     selectUnit,
     setText: (nextText) => setTextsByUnit({ ...textsByUnit, [unit]: nextText }),
+    setAmount: (value) => setTextsByUnit({ ...textsByUnit, [unit]: formatAmount(value) }),
     submitAmount(onValid) {
       setIsSubmitted(true);
       if (amount !== null) {

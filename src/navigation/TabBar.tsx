@@ -54,5 +54,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, alignItems: 'center', paddingTop: 8, paddingBottom: 2 },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: 5 },
 });

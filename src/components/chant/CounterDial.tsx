@@ -11,7 +11,7 @@ import { Tassel } from './Tassel';
 const MAX_DIAMETER = 420;
 const SIDE_MARGIN = 32;
 /** The room below the ring for the tassel and above it for the current bead, per unit of diameter. */
-const TASSEL_RATIO = 0.17;
+const TASSEL_RATIO = 0.19;
 const HEADROOM_RATIO = 0.06;
 
 /** The mala with today's count inside it, as large as `width` and `height` allow. */
@@ -31,7 +31,7 @@ export function CounterDial({ width, height }: { width: number; height: number }
   return (
     <View style={[styles.dial, frame]}>
       <MalaRing diameter={diameter} />
-      <Tassel height={1.1 * TASSEL_RATIO * diameter} />
+      <Tassel height={TASSEL_RATIO * diameter} />
       <AppText color="mutedText" maxFontSizeMultiplier={1.15} isCentered>
         {t('common.today')}
       </AppText>

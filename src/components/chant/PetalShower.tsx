@@ -14,11 +14,13 @@ import Animated, {
 import { PETAL_COLORS } from '@/constants/theme';
 import { CELEBRATION_DURATION_MS } from '@/hooks/useChanting';
 
-/** Multiples of an irrational number spread evenly over 0 to 1 without a visible pattern. */
-const PETALS = Array.from({ length: 36 }, (_, index) => ({
-  x: (index * 0.618034) % 1,
-  lag: (index * 0.754878) % 1,
-  size: 11 + 9 * ((index * 0.414214) % 1),
+const PETAL_COUNT = 40;
+
+/** Evenly spaced columns. The fraction of a large square root scatters height and size. */
+const PETALS = Array.from({ length: PETAL_COUNT }, (_, index) => ({
+  x: index / PETAL_COUNT,
+  lag: (1_000 * Math.sqrt(index + 2)) % 1,
+  size: 11 + 9 * ((1_000 * Math.sqrt(index + 50)) % 1),
   turnDegrees: (index % 2 === 0 ? 1 : -1) * (160 + 9 * index),
   color: PETAL_COLORS[index % PETAL_COLORS.length],
 }));

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Avatar } from '@/components/ui/Avatar';
-import { Card } from '@/components/ui/Card';
+import { HeroCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,26 +23,29 @@ export function GroupCard({ group }: { group: GroupSummary }): ReactNode {
       label={`${group.name}, ${t('groups.together')}: ${total}`}
       onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
     >
-      <Card>
+      <HeroCard style={styles.card}>
         <Row>
-          <Avatar name={group.name} size={48} />
           <Stack isFlexible>
-            <AppText variant="label" maxFontSizeMultiplier={1.5}>
+            <AppText variant="heading" color="onGradient" maxFontSizeMultiplier={1.5}>
               {group.name}
             </AppText>
-            <AppText variant="caption" color="mutedText">
+            <AppText variant="caption" color="onGradient">
               {t('amounts.members', { count: group.memberCount })}
             </AppText>
           </Stack>
-          <Icon name="chevron-forward" color="mutedText" size={18} />
+          <Icon name="chevron-forward" color="onGradient" size={18} />
         </Row>
         <Row gap={4} isSpread isWrapping>
-          <AppText color="mutedText">{t('groups.together')}</AppText>
-          <AppText variant="number" size={30} color="accent">
+          <AppText color="onGradient">{t('groups.together')}</AppText>
+          <AppText variant="number" size={36} color="paleGold">
             {total}
           </AppText>
         </Row>
-      </Card>
+      </HeroCard>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 12, paddingHorizontal: 20 },
+});

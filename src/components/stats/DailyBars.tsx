@@ -6,8 +6,6 @@ import { MeasuredArea } from '@/components/ui/MeasuredArea';
 import { useTheme } from '@/hooks/useTheme';
 
 const CHART_HEIGHT = 112;
-/** The library adds this much room above the tallest bar. */
-const CHART_TOP_INSET = 10;
 const BAR_WIDTH_RATIO = 0.68;
 
 interface DailyBarsProps {
@@ -71,5 +69,5 @@ export function DailyBars({ bars, goalCount }: DailyBarsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT + CHART_TOP_INSET + 2, overflow: 'hidden' },
+  chart: { height: CHART_HEIGHT + 2, marginTop: 8, overflow: 'hidden' },
 });

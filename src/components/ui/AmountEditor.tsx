@@ -27,11 +27,11 @@ export function AmountEditor<Unit extends AmountUnit>({
   formatPreset,
 }: AmountEditorProps<Unit>): ReactNode {
   const { t, formatNumber } = useText();
-  const { unit, text, amount, maxAmount, setText } = input;
+  const { unit, text, amount, maxAmount, setText, setAmount } = input;
 
   function stepAmount(step: number): void {
     const steppedAmount = (parseNonNegativeInteger(text) ?? 0) + step;
-    setText(String(Math.max(1, Math.min(maxAmount, steppedAmount))));
+    setAmount(Math.max(1, Math.min(maxAmount, steppedAmount)));
   }
 
   function describeAmount(): string {
@@ -82,7 +82,7 @@ export function AmountEditor<Unit extends AmountUnit>({
             key={preset}
             label={(formatPreset ?? formatNumber)(preset)}
             isSelected={preset === amount}
-            onPress={() => setText(String(preset))}
+            onPress={() => setAmount(preset)}
           />
         ))}
       </Row>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Row, Stack } from './Stack';
 
 interface BottomSheetProps {
@@ -87,9 +88,7 @@ export function SheetBody({
 }): ReactNode {
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FormScrollView style={styles.content}>{children}</FormScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </>
   );

@@ -17,11 +17,11 @@ export function HeroCard({ style, ...viewProps }: ViewProps): ReactNode {
 }
 
 /** A card with a divider between its rows. */
-export function ListCard({ children, ...viewProps }: ViewProps): ReactNode {
+export function ListCard({ children, style, ...viewProps }: ViewProps): ReactNode {
   const { colors } = useTheme();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card {...viewProps} style={styles.list}>
+    <Card {...viewProps} style={[styles.list, style]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}

@@ -6,8 +6,9 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { useText } from '@/hooks/useText';
 
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { IconButton } from './Button';
-import { IconSquare, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { Row, Stack } from './Stack';
 
 interface ScreenHeaderProps {
@@ -54,7 +55,7 @@ export function PageTitle({ title, body, icon }: PageTitleProps): ReactNode {
   const isCompact = useIsCompact();
   return (
     <Stack gap={12}>
-      {icon && !isCompact && <IconSquare name={icon} size={64} />}
+      {icon && !isCompact && <Banner icon={icon} />}
       <Stack>
         <AppText role="heading" variant="title" size={isCompact ? 26 : 32}>
           {title}

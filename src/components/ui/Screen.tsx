@@ -1,17 +1,15 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
+import { FormScrollView } from './FormScrollView';
+
+interface ScreenProps {
+  children: ReactNode;
   header?: ReactNode;
   /** Pinned above the keyboard, the tab bar or the home indicator. */
   footer?: ReactNode;
@@ -21,13 +19,7 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'children
   isFullBleed?: boolean;
 }
 
-export function Screen({
-  header,
-  footer,
-  isTab,
-  isFullBleed,
-  ...scrollProps
-}: ScreenProps): ReactNode {
+export function Screen({ header, footer, isTab, isFullBleed, children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const safeArea = {
@@ -38,10 +30,12 @@ export function Screen({
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={styles.bar}>{header}</View>}
-        <ScrollView
-          {...scrollProps}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !isFullBleed && styles.padded]}
+        <FormScrollView style={[styles.content, !isFullBleed && styles.padded]}>
+          {children}
+        </FormScrollView>
+        <LinearGradient
+          colors={[`${colors.background}00`, colors.background]}
+          style={styles.fade}
         />
         {footer && <View style={[styles.bar, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -52,7 +46,9 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 4 },
-  footer: { gap: 8, paddingBottom: 12 },
+  // Overlaps the content's bottom padding, so that scrolled content fades out instead of being cut.
+  fade: { height: 12, marginTop: -12, pointerEvents: 'none' },
+  footer: { gap: 8, paddingTop: 4, paddingBottom: 12 },
   content: { flexGrow: 1, gap: 12, paddingBottom: 12 },
   padded: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8 },
 });

@@ -81,7 +81,7 @@ export function GroupsScreen({ navigation, route }: TabScreenProps<'Groups'>): R
       {groups ? (
         <StaleDataNotice {...loadState} />
       ) : (
-        <MissingData {...loadState} skeletonHeights={[130, 130]} />
+        <MissingData {...loadState} skeletonHeights={[140, 140]} />
       )}
       {isEmpty && <EmptyState title={t('groups.emptyTitle')} body={t('groups.emptyBody')} />}
       {groups?.map((group) => (

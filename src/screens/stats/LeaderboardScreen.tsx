@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useAccount, useView } from '@/hooks/useAccount';
 import { useEnvironment } from '@/hooks/useAppStores';
 import { useText } from '@/hooks/useText';
+import { useTheme } from '@/hooks/useTheme';
 
 function SwitchCard(): ReactNode {
   return (
@@ -38,6 +39,7 @@ function Introduction(): ReactNode {
 /** Reads on open and on refresh only, because a rank costs one read per 1,000 higher entries. */
 function Ranking(): ReactNode {
   const { t, formatNumber } = useText();
+  const { colors } = useTheme();
   const { gateway, userId } = useAccount();
   const isOnline = useEnvironment('isOnline');
   const { data, isError, isFetching, refetch } = useQuery({
@@ -65,7 +67,7 @@ function Ranking(): ReactNode {
       footer={
         ownEntry &&
         !isListed && (
-          <ListCard testID="pinned-rank">
+          <ListCard testID="pinned-rank" style={{ backgroundColor: colors.tint }}>
             <RankRow entry={ownEntry} />
           </ListCard>
         )
