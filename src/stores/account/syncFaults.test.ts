@@ -1,0 +1,147 @@
+import { HOUR_MS, MINUTE_MS, sumCounts } from '@core';
+import * as fc from 'fast-check';
+
+import { createSignedInPhone, flushPromises } from '../../../test/fakes/fakePhone';
+import { createMemoryServer } from '../../../test/fakes/memoryServer';
+
+const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 300);
+const TIMEOUT_MS = 30 * MINUTE_MS;
+
+/** Returns each session's count in the latest write that reached `storage`. */
+function readPersistedCounts(storage) {
+  const sessions = storage.writes.flatMap(({ key, value }) => {
+    const parsed = JSON.parse(value);
+    return key.startsWith('activeSession')
+      ? parsed
+      : (parsed.outbox ?? []).flatMap(({ session }) => session ?? []);
+  });
+  return new Map(sessions.map(({ sessionId, count }) => [sessionId, count]));
+}
+
+/** The test's own record of taps minus undos, per session. */
+function recordCount(ledger, phone, countChange) {
+  const { sessionId } = phone.data.activeSession;
+  const count = Math.max(0, (ledger.get(sessionId)?.count ?? 0) + countChange);
+  ledger.set(sessionId, { sessionId, phone, count });
+}
+
+const STEPS = {
+  async addTaps({ phone, ledger }, tapCount) {
+    await phone.setForeground(true);
+    if (!phone.data.activeSession) phone.account.recorder.startRecording('counter');
+    await phone.addTaps(tapCount);
+    recordCount(ledger, phone, tapCount);
+  },
+  undoTap({ phone, ledger }) {
+    phone.account.recorder.undoTap();
+    if (phone.data.activeSession) recordCount(ledger, phone, -1);
+  },
+  async killProcess({ phone, ledger }) {
+    // Only a phone whose storage has been faulty may lose the taps that it had not persisted.
+    if (phone.hasStorageFault) {
+      const persistedCounts = readPersistedCounts(phone.storage);
+      for (const entry of ledger.values()) {
+        if (entry.phone === phone) entry.count = persistedCounts.get(entry.sessionId) ?? 0;
+      }
+    }
+    phone.hasStorageFault = phone.storage.writeMode !== 'succeed';
+    await phone.launchApp();
+  },
+  setWriteMode({ phone }, writeMode) {
+    phone.hasStorageFault ||= writeMode !== 'succeed';
+    phone.storage.setWriteMode(writeMode);
+  },
+  enterBackground: ({ phone }) => phone.setForeground(false),
+  setOnline: ({ phone }, isOnline) => phone.setOnline(isOnline),
+  completeWrite: ({ phone }) => phone.storage.completeWrite(),
+  addRequestFault: ({ phone }, fault) => phone.server.faults.push(fault),
+  deliverMessage: ({ phone }) => phone.server.deliverNext(),
+  advanceTime: (_world, durationMs) => jest.advanceTimersByTime(durationMs),
+  moveClock: (_world, hourCount) => jest.setSystemTime(Date.now() + hourCount * HOUR_MS),
+  changeTimezone: ({ phone }, timezone) => Object.assign(phone, { timezone }),
+};
+
+function createStepArbitrary(weight, name, argument = fc.constant(null)) {
+  return {
+    weight,
+    arbitrary: fc.record({ name: fc.constant(name), phoneIndex: fc.nat(1), argument }),
+  };
+}
+
+const scheduleArbitrary = fc.array(
+  fc.oneof(
+    createStepArbitrary(6, 'addTaps', fc.integer({ min: 1, max: 9 })),
+    createStepArbitrary(2, 'undoTap'),
+    createStepArbitrary(4, 'enterBackground'),
+    createStepArbitrary(3, 'killProcess'),
+    createStepArbitrary(2, 'setOnline', fc.boolean()),
+    createStepArbitrary(3, 'setWriteMode', fc.constantFrom('succeed', 'succeed', 'fail', 'hold')),
+    createStepArbitrary(2, 'completeWrite'),
+    createStepArbitrary(
+      4,
+      'addRequestFault',
+      fc.constantFrom('unreachable', 'refused', 'lost', 'late', 'slow', 'duplicated'),
+    ),
+    createStepArbitrary(2, 'deliverMessage'),
+    createStepArbitrary(2, 'advanceTime', fc.constantFrom(2_000, 20_000, 11 * MINUTE_MS)),
+    createStepArbitrary(1, 'moveClock', fc.integer({ min: -48, max: 48 })),
+    createStepArbitrary(
+      1,
+      'changeTimezone',
+      fc.constantFrom('Asia/Kolkata', 'America/Los_Angeles'),
+    ),
+  ),
+  { minLength: 10, maxLength: 60, size: 'max' },
+);
+
+/** A phone shows all of its own taps, and at most those of the other phone that the server has. */
+function expectDisplayedOnce(phone, ledger) {
+  const entries = [...ledger.values()];
+  const ownCount = sumCounts(entries.filter((entry) => entry.phone === phone));
+  const otherCount = sumCounts(
+    entries.filter(
+      (entry) => entry.phone !== phone && phone.server.appliedIds.has(entry.sessionId),
+    ),
+  );
+  const { view, activeSession } = phone.data;
+  for (const total of [view.lifetimeTotal, sumCounts(Object.values(view.tallies))]) {
+    const displayedCount = total + (activeSession?.count ?? 0);
+    expect(displayedCount).toBeGreaterThanOrEqual(ownCount);
+    expect(displayedCount).toBeLessThanOrEqual(ownCount + otherCount);
+  }
+}
+
+async function runSchedule(steps) {
+  jest.clearAllTimers();
+  jest.setSystemTime(new Date('2027-01-08T23:30+05:30'));
+  const server = createMemoryServer();
+  const phones = [await createSignedInPhone(server), await createSignedInPhone(server)];
+  const ledger = new Map();
+
+  for (const { name, phoneIndex, argument } of steps) {
+    await STEPS[name]({ phone: phones[phoneIndex], ledger }, argument);
+    await flushPromises();
+    phones.forEach((phone) => expectDisplayedOnce(phone, ledger));
+  }
+
+  server.faults = [];
+  for (const phone of [...phones, ...phones]) {
+    phone.storage.setWriteMode('succeed');
+    await phone.setOnline(true);
+    await STEPS.killProcess({ phone, ledger });
+    server.deliverAll();
+  }
+  const expectedTotal = sumCounts([...ledger.values()]);
+  expect(server.snapshots.get('meera').lifetimeTotal).toBe(expectedTotal);
+  expect(phones.map(({ data }) => data.view.lifetimeTotal)).toEqual([expectedTotal, expectedTotal]);
+}
+
+it(
+  `counts every persisted tap exactly once in ${SCHEDULE_COUNT} schedules of faults on two phones`,
+  () =>
+    fc.assert(fc.asyncProperty(scheduleArbitrary, runSchedule), {
+      seed: 108,
+      numRuns: SCHEDULE_COUNT,
+    }),
+  TIMEOUT_MS,
+);
