@@ -12,7 +12,6 @@ export const goalSchema = z
     { path: ['target'], message: 'target is outside the range of its goal type' },
   );
 export type Goal = z.infer<typeof goalSchema>;
-export type GoalType = Goal['type'];
 
 export const NO_GOAL: Goal = { type: 'none', target: 0 };
 

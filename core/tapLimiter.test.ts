@@ -30,3 +30,7 @@ it('accepts touches again one second after a burst', () => {
     25,
   );
 });
+
+it('accepts a touch timed by a clock with an earlier origin', () => {
+  expect(countAccepted([...createTimestamps(30, 200, 900_000), 0])).toBe(31);
+});

@@ -11,6 +11,7 @@ export function createTapLimiter(): (timestamp: number) => boolean {
     recentTimestamps.push(timestamp);
     const oldestTimestamp =
       recentTimestamps.length > MAX_TAPS_PER_SECOND ? recentTimestamps.shift() : undefined;
-    return oldestTimestamp === undefined || timestamp - oldestTimestamp >= SECOND_MS;
+    // The UI and JS threads both supply timestamps, and their clocks can have different origins.
+    return oldestTimestamp === undefined || Math.abs(timestamp - oldestTimestamp) >= SECOND_MS;
   };
 }

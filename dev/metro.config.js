@@ -1,5 +1,9 @@
-const path = require('node:path');
-
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const { projectRoot, transformer } = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [projectRoot];
+config.transformer.getTransformOptions = transformer.getTransformOptions;
+
+module.exports = config;

@@ -1,6 +1,6 @@
 import type { ThemeKey } from '@core';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 export type Gradient = readonly [string, string];
 
 const SCHEME_COLORS = {

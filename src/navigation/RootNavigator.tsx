@@ -10,10 +10,13 @@ import { MainNavigator } from './MainNavigator';
 import { NavigationShell } from './NavigationShell';
 import { ProfileSetupNavigator } from './ProfileSetupNavigator';
 import { SignInFlow } from './SignInFlow';
+import { useIncomingLinks } from './useIncomingLinks';
 
 export function RootNavigator(): ReactNode {
   const account = useStore(useAppStores().auth, (state) => state.account);
   const userId = useDeviceSetting('userId');
+  useIncomingLinks();
+
   if (account) {
     return (
       <AccountContext value={account}>

@@ -1,4 +1,3 @@
-import { parseInviteLink, parseSignInToken } from '@core';
 import type { i18n as I18n } from 'i18next';
 
 import { createI18n, getLocaleTag } from '@/i18n/createI18n';
@@ -33,16 +32,6 @@ async function createAppStores(services: AppServices): Promise<AppStores> {
     if (language !== previous.language) {
       void i18n.changeLanguage(getLocaleTag(language, regionCode));
       auth.getState().account?.submitChange({ kind: 'language', value: language });
-    }
-  });
-
-  services.system.subscribeToLinks((url) => {
-    const signInToken = parseSignInToken(url);
-    const pendingInviteCode = parseInviteLink(url);
-    if (signInToken) {
-      auth.setState({ signInToken });
-    } else if (pendingInviteCode) {
-      device.setState({ pendingInviteCode });
     }
   });
 

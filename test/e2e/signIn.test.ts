@@ -25,12 +25,17 @@ async function startSignIn(openPhone, email) {
   return page;
 }
 
-test('acceptance 1, from a real e-mail: a new user chants one mala', async ({ openPhone }) => {
+async function signUpToDeityChoice(openPhone) {
   const email = getSeedEmail(randomUUID());
   const page = await startSignIn(openPhone, email);
   await openLink(page, await readMailedLink(email));
   await fillField(page, 'Your name', 'Meera');
   await pressButton(page, 'Continue');
+  return page;
+}
+
+test('acceptance 1, from a real e-mail: a new user chants one mala', async ({ openPhone }) => {
+  const page = await signUpToDeityChoice(openPhone);
   await selectOption(page, 'Ram');
   await pressButton(page, 'Begin');
   await chantSession(page, 108);
@@ -41,11 +46,7 @@ test('acceptance 1, from a real e-mail: a new user chants one mala', async ({ op
 });
 
 test('a new user begins with a custom deity', async ({ openPhone }) => {
-  const email = getSeedEmail(randomUUID());
-  const page = await startSignIn(openPhone, email);
-  await openLink(page, await readMailedLink(email));
-  await fillField(page, 'Your name', 'Meera');
-  await pressButton(page, 'Continue');
+  const page = await signUpToDeityChoice(openPhone);
   await pressButton(page, 'Add your own');
   await fillField(page, 'Deity’s name', 'Hanuman');
   await fillField(page, 'Name or mantra you chant', 'Jai Bajrangbali');

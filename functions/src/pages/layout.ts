@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 
 import { SERVER_TEXT, type ServerText } from '../i18n';
 
-export type PageTextKey = keyof ServerText['pages'];
+type PageTextKey = keyof ServerText['pages'];
 
 const STYLESHEET = `
 :root { color-scheme: light dark; --background: #FFFCF7; --card: #F8F0E5; --text: #261C17;

@@ -32,6 +32,7 @@ export function DimView({ milestone, onTouch, onLeave }: DimViewProps): ReactNod
       <TapArea onTouch={onTouch} accessibilityHint={t('chant.countAction')} style={styles.area}>
         <LiveCount size={72} color="dimText" detailColor="dimText" milestone={milestone} />
       </TapArea>
+      {/* Its opaque background keeps Android's gesture handler from also counting its touches. */}
       <Button
         label={t('chant.leaveDim')}
         icon="sunny-outline"

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
+import { ListCard, LongListCard } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SectionTitle } from '@/components/ui/Headings';
 import { ActionRow } from '@/components/ui/ListRow';
@@ -63,7 +63,7 @@ export function GroupAdministration({ group }: { group: GroupDetail }): ReactNod
         />
       </ListCard>
       <SectionTitle title={t('amounts.members', { count: group.members.length })} />
-      <ListCard>
+      <LongListCard>
         {group.members.map((member) => (
           <PersonRow key={member.id} name={member.displayName} isOwn={member.id === account.userId}>
             {member.id === account.userId ? (
@@ -83,7 +83,7 @@ export function GroupAdministration({ group }: { group: GroupDetail }): ReactNod
             )}
           </PersonRow>
         ))}
-      </ListCard>
+      </LongListCard>
 
       <RenameSheet
         sheet={renameSheet}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCard } from '@/components/ui/Card';
+import { LongListCard } from '@/components/ui/Card';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import type { MemberRow } from '@/services/groups/groupFigures';
@@ -34,7 +34,7 @@ export function MemberList({ groupId, rows }: { groupId: string; rows: MemberRow
   }
 
   return (
-    <ListCard
+    <LongListCard
       testID="member-list"
       onTouchStart={freezeOrder}
       onTouchEnd={releaseOrder}
@@ -51,7 +51,7 @@ export function MemberList({ groupId, rows }: { groupId: string; rows: MemberRow
           </PersonRow>
         </View>
       ))}
-    </ListCard>
+    </LongListCard>
   );
 }
 

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADII } from '@/constants/theme';
@@ -30,6 +30,14 @@ export function ListCard({ children, style, ...viewProps }: ViewProps): ReactNod
       ))}
     </Card>
   );
+}
+
+const FIRST_FRAME_ROW_COUNT = 10;
+
+/** A `ListCard` that shows one screen of rows at once and renders the rest in the background. */
+export function LongListCard({ children, ...viewProps }: ViewProps): ReactNode {
+  const rowCount = useDeferredValue(Infinity, FIRST_FRAME_ROW_COUNT);
+  return <ListCard {...viewProps}>{Children.toArray(children).slice(0, rowCount)}</ListCard>;
 }
 
 const styles = StyleSheet.create({

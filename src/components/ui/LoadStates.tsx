@@ -11,7 +11,7 @@ import { Notice } from './Notice';
 import { Stack } from './Stack';
 
 /** Blank cards in the shape of the coming layout. */
-export function Skeleton({ heights }: { heights: number[] }): ReactNode {
+function Skeleton({ heights }: { heights: number[] }): ReactNode {
   const { t } = useText();
   return (
     <Stack gap={12} accessible role="progressbar" aria-label={t('common.loading')}>

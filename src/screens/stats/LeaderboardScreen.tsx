@@ -6,7 +6,7 @@ import { LeaderboardDisclosure } from '@/components/leaderboard/LeaderboardDiscl
 import { LeaderboardSwitch } from '@/components/leaderboard/LeaderboardSwitch';
 import { RankRow } from '@/components/leaderboard/RankRow';
 import { IconButton } from '@/components/ui/Button';
-import { HeroCard, ListCard } from '@/components/ui/Card';
+import { HeroCard, ListCard, LongListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenHeader, SectionTitle } from '@/components/ui/Headings';
 import { HeroFigure } from '@/components/ui/HeroFigure';
@@ -89,11 +89,11 @@ function Ranking(): ReactNode {
       {data ? (
         <>
           <SectionTitle title={t('leaderboard.top', { size: LEADERBOARD_SIZE })} />
-          <ListCard>
+          <LongListCard>
             {data.topEntries.map((entry) => (
               <RankRow key={entry.userId} entry={entry} />
             ))}
-          </ListCard>
+          </LongListCard>
         </>
       ) : (
         <MissingData {...loadState} skeletonHeights={[152, 380]} />

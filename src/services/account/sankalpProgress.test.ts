@@ -66,3 +66,8 @@ it.each([
 ])('with the end date %s is %s', (endDate, expected) => {
   expect(getProgress({ endDate }, {}).status).toBe(expected);
 });
+
+it('keeps a recent completion while the archived sum is not loaded', () => {
+  const vow = { startDate: '2026-01-01', completedDate: '2027-01-07' };
+  expect(getProgress(vow, {}).status).toBe('completed');
+});

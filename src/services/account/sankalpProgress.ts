@@ -72,9 +72,11 @@ export function getSankalpProgress(snapshot: Snapshot, today: LocalDate): Sankal
   };
 
   // A recent completion can still be reversed by removing a manual entry, so it is derived again.
+  const isCountComplete = archivedSum !== null || startDate >= snapshot.talliesStartDate;
   const isSettled =
     sankalp.completedDate !== null &&
-    countDaysBetween(sankalp.completedDate, today) > MAX_MANUAL_ENTRY_AGE_DAYS;
+    (!isCountComplete ||
+      countDaysBetween(sankalp.completedDate, today) > MAX_MANUAL_ENTRY_AGE_DAYS);
   if (isSettled || count >= targetCount) {
     const completedDate =
       sankalp.completedDate ?? findDateReaching(tallies, targetCount - archivedCount) ?? today;

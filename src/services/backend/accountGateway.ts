@@ -5,7 +5,9 @@ import {
   tallySchema,
   totalsSchema,
   type DateRange,
+  type DeityDocument,
   type LocalDate,
+  type SankalpDocument,
   type Tally,
   type Totals,
 } from '@core';
@@ -47,14 +49,14 @@ function writeChange(connection: UserConnection, change: Change): Promise<Totals
       return setDoc(doc(firestore, getDeityPath(change.deity.id)), {
         ...change.deity,
         ownerId: userId,
-      });
+      } satisfies DeityDocument);
     case 'deityRemoval':
       return deleteDoc(doc(firestore, getDeityPath(change.deityId)));
     case 'sankalp':
       return setDoc(doc(firestore, getSankalpPath(change.sankalp.id)), {
         ...change.sankalp,
         ownerId: userId,
-      });
+      } satisfies SankalpDocument);
     case 'sankalpRemoval':
       return deleteDoc(doc(firestore, getSankalpPath(change.sankalpId)));
   }
