@@ -73,7 +73,7 @@ export function defineScenario(title, runScenario) {
 export const LONG_NAME = 'Shrimati Annapurna Devi Venkataraman Rao';
 export const LONG_GROUP_NAME = 'Shri Radha Madhav Sankirtan Mandal, Vrindavan Dham';
 export const LONG_MANTRAS = {
-  en: 'Om Tryambakam Yajamahe Sugandhim Pushtivardhanam Urvarukamiva Bandhanan Mrityor',
+  en: 'Om Tryambakam Yajamahe Sugandhim Pushtivardhanam Urvarukamiva Bandhanan Mrityoh.',
   hi: 'ॐ त्र्यम्बकं यजामहे सुगन्धिं पुष्टिवर्धनम् उर्वारुकमिव बन्धनान् मृत्योर्मुक्षीय मामृतात्',
 };
 

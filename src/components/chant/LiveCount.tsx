@@ -36,6 +36,7 @@ export function LiveCount({ size, color, detailColor, milestone }: LiveCountProp
     <>
       <AppText
         testID="live-count"
+        style={styles.tabular}
         variant="number"
         color={color}
         size={figure.length > 5 ? 0.7 * size : size}
@@ -49,7 +50,7 @@ export function LiveCount({ size, color, detailColor, milestone }: LiveCountProp
         size={detailSize}
         maxFontSizeMultiplier={1.15}
         isCentered
-        style={styles.detail}
+        style={styles.tabular}
       >
         {milestone?.malaCount ? (
           t('chant.malasOffered', { count: milestone.malaCount })
@@ -65,5 +66,6 @@ export function LiveCount({ size, color, detailColor, milestone }: LiveCountProp
 }
 
 const styles = StyleSheet.create({
-  detail: { fontVariant: ['tabular-nums'] },
+  // Digits of equal width keep a changing count from shifting sideways.
+  tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -44,7 +44,6 @@ export function JoinPreview({
               onPress={() => join.runAction()}
             />
           )}
-          <Button label={t('join.otherCode')} variant="text" isSmall onPress={onChangeCode} />
         </>
       }
     >
@@ -69,10 +68,11 @@ export function JoinPreview({
         <InfoRow icon="time-outline" title={t('join.visibleRollover')} />
       </ListCard>
       <Notice icon="lock-closed-outline" body={t('join.private')} />
+      <Button label={t('join.otherCode')} variant="text" isSmall onPress={onChangeCode} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingVertical: 28 },
+  hero: { paddingVertical: 20 },
 });

@@ -28,7 +28,10 @@ export function Greeting(): ReactNode {
           size={isCompact ? 28 : 34}
           color="accent"
         />
-        <AppText color="mutedText">{`${profile.displayName} · ${formatDate(today, 'weekdayDayMonth')}`}</AppText>
+        <AppText
+          color="mutedText"
+          maxFontSizeMultiplier={1.3}
+        >{`${profile.displayName} · ${formatDate(today, 'weekdayDayMonth')}`}</AppText>
       </Stack>
       <Touchable label={t('deity.change')} onPress={() => navigation.navigate('Deity')}>
         <Emblem deity={deity} size={isCompact ? 52 : 60} />

@@ -3,6 +3,7 @@ import {
   getGoalFraction,
   getRequiredAmount,
   isGoalMet,
+  MALA_SIZE,
   type Goal,
   type Tally,
 } from '@core';
@@ -35,6 +36,13 @@ function formatGoalStatus(goal: Goal, tally: Tally, t: TFunction): string {
   return t('home.goalLeft', { goal: formatGoal(goal, t), remaining });
 }
 
+function formatCountCaption(count: number, t: TFunction): string {
+  if (count === 0) {
+    return t('home.firstName');
+  }
+  return count < MALA_SIZE ? t('chant.beadPosition', { position: count }) : formatMalas(count, t);
+}
+
 export function TodayCard(): ReactNode {
   const { t, formatNumber } = useText();
   const goal = useGoal();
@@ -47,7 +55,7 @@ export function TodayCard(): ReactNode {
       testID="today-count"
       heading={t('common.today')}
       figure={formatNumber(tally.count)}
-      caption={tally.count > 0 ? formatMalas(tally.count, t) : t('home.firstName')}
+      caption={formatCountCaption(tally.count, t)}
     />
   );
 

@@ -48,9 +48,7 @@ export function HistoryChart({
           {t('stats.chartTitle')}
         </AppText>
         <AppText variant="caption" color="mutedText">
-          {total > 0
-            ? t('stats.average', { average: Math.round(total / elapsedDayCount) })
-            : t('stats.chartEmpty')}
+          {total > 0 && t('stats.average', { average: Math.round(total / elapsedDayCount) })}
         </AppText>
       </Row>
       {/* A screen reader gets the summary here, and each day from the calendar. */}
@@ -62,6 +60,13 @@ export function HistoryChart({
           }))}
           goalCount={goal.type === 'minutes' ? 0 : getRequiredAmount(goal)}
         />
+        {total === 0 && (
+          <Stack isCentered style={StyleSheet.absoluteFill}>
+            <AppText color="mutedText" maxFontSizeMultiplier={1.5} isCentered>
+              {t('stats.chartEmpty')}
+            </AppText>
+          </Stack>
+        )}
         <Row gap={0} aria-hidden style={StyleSheet.absoluteFill}>
           {tallies.map(({ date }) => (
             <Pressable

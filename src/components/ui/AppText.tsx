@@ -13,8 +13,8 @@ const VARIANTS = {
   caption: { font: 'regular', size: 14 },
   /** The divine name and the greeting. */
   sacred: { font: 'serif', size: 32 },
-  /** Digits only. They have equal widths, so a changing count does not shift sideways. */
-  number: { font: 'number', size: 20 },
+  /** Latin digits only, which allow a tighter line. */
+  number: { font: 'semibold', size: 20 },
 } as const;
 
 /** Devanagari marks are clipped in a tighter line. */
@@ -60,6 +60,5 @@ const styles = StyleSheet.create({
   regular: { fontFamily: FONTS.regular },
   semibold: { fontFamily: FONTS.semibold },
   serif: { fontFamily: FONTS.serif },
-  number: { fontFamily: FONTS.semibold, fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   },
   header: { paddingHorizontal: SCREEN_PADDING, paddingTop: 16, paddingBottom: 4 },
   content: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12 },
-  footer: { gap: 4, paddingHorizontal: SCREEN_PADDING, paddingTop: 4, paddingBottom: 8 },
+  footer: { gap: 4, paddingHorizontal: SCREEN_PADDING, paddingTop: 4, paddingBottom: 12 },
 });

@@ -9,6 +9,9 @@ import { Stack } from './Stack';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Touchable } from './Touchable';
 
+/** Beyond this, a long word no longer fits between an icon and a switch at 320 wide. */
+const MAX_FONT_SCALE = 1.5;
+
 interface RowContentProps {
   title: string;
   icon?: IconName;
@@ -23,17 +26,22 @@ function RowContent({ title, icon, caption, value, isDestructive }: RowContentPr
       {icon && <IconSquare name={icon} color={isDestructive ? 'danger' : 'accent'} />}
       <Stack isFlexible>
         <View style={styles.titleLine}>
-          <AppText size={17} color={isDestructive ? 'danger' : 'text'} style={styles.title}>
+          <AppText
+            size={17}
+            color={isDestructive ? 'danger' : 'text'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {value !== undefined && (
-            <AppText color="mutedText" style={styles.value}>
+            <AppText color="mutedText" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
               {value}
             </AppText>
           )}
         </View>
         {caption !== undefined && (
-          <AppText variant="caption" color="mutedText">
+          <AppText variant="caption" color="mutedText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {caption}
           </AppText>
         )}

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useEnvironment } from '@/hooks/useAppStores';
 import { useText } from '@/hooks/useText';
+import { useTheme } from '@/hooks/useTheme';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -13,10 +15,14 @@ import { Stack } from './Stack';
 /** Blank cards in the shape of the coming layout. */
 function Skeleton({ heights }: { heights: number[] }): ReactNode {
   const { t } = useText();
+  const lineColor = { backgroundColor: useTheme().colors.border };
   return (
     <Stack gap={12} accessible role="progressbar" aria-label={t('common.loading')}>
       {heights.map((height, index) => (
-        <Card key={index} style={{ height }} />
+        <Card key={index} style={{ height }}>
+          <View style={[styles.line, lineColor]} />
+          <View style={[styles.line, styles.shortLine, lineColor]} />
+        </Card>
       ))}
     </Stack>
   );
@@ -69,3 +75,8 @@ export function StaleDataNotice({ hasFailed, onRetry }: LoadStateProps): ReactNo
   const actions = isOnline ? [{ label: t('common.retry'), onPress: onRetry }] : undefined;
   return <Notice icon="cloud-offline-outline" body={t('common.staleData')} actions={actions} />;
 }
+
+const styles = StyleSheet.create({
+  line: { width: '60%', height: 14, borderRadius: 7 },
+  shortLine: { width: '35%' },
+});

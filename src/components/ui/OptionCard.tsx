@@ -42,9 +42,11 @@ export function OptionRow({ caption, leading, ...cardProps }: OptionRowProps): R
       <Row>
         {leading}
         <Stack isFlexible>
-          <AppText variant="label">{label}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={1.4}>
+            {label}
+          </AppText>
           {caption !== undefined && (
-            <AppText variant="caption" color="mutedText">
+            <AppText variant="caption" color="mutedText" maxFontSizeMultiplier={1.3}>
               {caption}
             </AppText>
           )}

@@ -36,10 +36,21 @@ export function LanguageScreen(): ReactNode {
       <GhatArtwork aspectRatio={Math.max(1, width / Math.max(MIN_ARTWORK_HEIGHT, freeHeight))} />
       <Stack gap={12} style={styles.content}>
         <Stack>
-          <AppText role="heading" variant="sacred" size={isCompact ? 32 : 44} isCentered>
+          <AppText
+            role="heading"
+            variant="sacred"
+            size={isCompact ? 32 : 44}
+            maxFontSizeMultiplier={1}
+            isCentered
+          >
             {t('common.appName')}
           </AppText>
-          <AppText variant={isCompact ? 'caption' : 'body'} color="mutedText" isCentered>
+          <AppText
+            variant={isCompact ? 'caption' : 'body'}
+            color="mutedText"
+            maxFontSizeMultiplier={1.15}
+            isCentered
+          >
             {t('onboarding.tagline')}
           </AppText>
         </Stack>

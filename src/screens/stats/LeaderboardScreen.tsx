@@ -28,10 +28,9 @@ function SwitchCard(): ReactNode {
 function Introduction(): ReactNode {
   const { t } = useText();
   return (
-    <Screen header={<ScreenHeader title={t('leaderboard.title')} />}>
+    <Screen header={<ScreenHeader title={t('leaderboard.title')} />} footer={<SwitchCard />}>
       <EmptyState title={t('leaderboard.introTitle')} body={t('leaderboard.introBody')} />
       <LeaderboardDisclosure />
-      <SwitchCard />
     </Screen>
   );
 }
