@@ -146,6 +146,8 @@ export const FONTS = {
 } as const;
 
 export const SCREEN_PADDING = 20;
+/** Keeps content at a phone's width on a tablet or an unfolded phone. */
+export const COLUMN_STYLE = { width: '100%', maxWidth: 480, alignSelf: 'center' } as const;
 export const MIN_TARGET_SIZE = 48;
 export const BUTTON_HEIGHT = 56;
 export const RADII = { icon: 12, field: 16, card: 20, hero: 28, pill: 28 } as const;

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
+import { COLUMN_STYLE } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppStores';
 import { useText } from '@/hooks/useText';
 
@@ -21,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useText();
   const { haptics } = useServices();
   return (
-    <Row role="tablist" gap={0} style={{ paddingBottom: insets.bottom }}>
+    <Row role="tablist" gap={0} style={[COLUMN_STYLE, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'accent' : 'mutedText';

@@ -4,7 +4,7 @@ import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SCREEN_PADDING } from '@/constants/theme';
+import { COLUMN_STYLE, RADII, SCREEN_PADDING } from '@/constants/theme';
 import type { SheetState } from '@/hooks/useSheet';
 import { useText } from '@/hooks/useText';
 import { useTheme } from '@/hooks/useTheme';
@@ -57,7 +57,10 @@ export function BottomSheet({
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View onAccessibilityEscape={sheet.closeSheet} style={[styles.sheet, surface]}>
+        <View
+          onAccessibilityEscape={sheet.closeSheet}
+          style={[styles.sheet, COLUMN_STYLE, surface]}
+        >
           <Row style={styles.header}>
             <Stack isFlexible>
               <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.2}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_PADDING } from '@/constants/theme';
+import { COLUMN_STYLE, SCREEN_PADDING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FormScrollView } from './FormScrollView';
@@ -28,7 +28,7 @@ export function Screen({ header, footer, isTab, isFullBleed, children }: ScreenP
   };
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, COLUMN_STYLE]}>
         {header && <View style={styles.bar}>{header}</View>}
         <FormScrollView style={[styles.content, !isFullBleed && styles.padded]}>
           {children}

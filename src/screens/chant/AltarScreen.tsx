@@ -20,6 +20,9 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { useText } from '@/hooks/useText';
 import { useTheme } from '@/hooks/useTheme';
 
+/** On a wide screen a full-width garland would dwarf the shrine. */
+const MAX_GARLAND_RATIO = 1.5;
+
 function AltarFootnote({ isGoalReached }: { isGoalReached: boolean }): ReactNode {
   const { t } = useText();
   const goal = useGoal();
@@ -58,7 +61,11 @@ export function AltarScreen(): ReactNode {
   function renderShrine({ width, height }: LayoutRectangle): ReactNode {
     const shrineWidth = Math.min(width, height * SHRINE_ASPECT_RATIO);
     return (
-      <Shrine deityId={deity.id} width={shrineWidth} garlandWidth={width}>
+      <Shrine
+        deityId={deity.id}
+        width={shrineWidth}
+        garlandWidth={Math.min(width, MAX_GARLAND_RATIO * shrineWidth)}
+      >
         <Offerings ref={offeringsRef} text={deity.chantText} shrineWidth={shrineWidth} />
       </Shrine>
     );

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { GhatArtwork } from '@/components/ui/GhatArtwork';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
-import { SCREEN_PADDING } from '@/constants/theme';
+import { COLUMN_STYLE, SCREEN_PADDING } from '@/constants/theme';
 import { useAppStores } from '@/hooks/useAppStores';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useText } from '@/hooks/useText';
@@ -22,6 +22,7 @@ export function LanguageScreen(): ReactNode {
   const { device } = useAppStores();
   const { width, height } = useWindowDimensions();
   const isCompact = useIsCompact();
+  const artworkWidth = Math.min(width, COLUMN_STYLE.maxWidth);
   const freeHeight = height - useSafeAreaInsets().bottom - CONTENT_HEIGHT;
   return (
     <Screen
@@ -33,7 +34,9 @@ export function LanguageScreen(): ReactNode {
         />
       }
     >
-      <GhatArtwork aspectRatio={Math.max(1, width / Math.max(MIN_ARTWORK_HEIGHT, freeHeight))} />
+      <GhatArtwork
+        aspectRatio={Math.max(1, artworkWidth / Math.max(MIN_ARTWORK_HEIGHT, freeHeight))}
+      />
       <Stack gap={12} style={styles.content}>
         <Stack>
           <AppText

@@ -182,6 +182,7 @@ describe('storage', () => {
       key.startsWith('accountState') ? Promise.reject(new Error('full')) : setItem(key, value);
     recorder.startRecording('counter');
     await phone.addTaps(1);
+    await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
     await phone.launchApp();
     expect(getFigures().today).toBe(57);
   });

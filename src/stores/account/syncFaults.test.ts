@@ -7,15 +7,19 @@ import { createMemoryServer } from '../../../test/fakes/memoryServer';
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 300);
 const TIMEOUT_MS = 30 * MINUTE_MS;
 
-/** Returns each session's count in the latest write that reached `storage`. */
+/** Returns each session's count according to the writes that reached `storage`. */
 function readPersistedCounts(storage) {
-  const sessions = storage.writes.flatMap(({ key, value }) => {
-    const parsed = JSON.parse(value);
-    return key.startsWith('activeSession')
-      ? parsed
-      : (parsed.outbox ?? []).flatMap(({ session }) => session ?? []);
-  });
-  return new Map(sessions.map(({ sessionId, count }) => [sessionId, count]));
+  const values = storage.writes.map(({ value }) => JSON.parse(value));
+  const states = values.filter(({ outbox }) => outbox);
+  const closedSessions = states.flatMap(({ outbox }) =>
+    outbox.flatMap(({ session }) => session ?? []),
+  );
+  const openSessions = values.filter(
+    ({ sequenceNumber }) => sequenceNumber > states.at(-1).lastClosedSequenceNumber,
+  );
+  return new Map(
+    [...openSessions, ...closedSessions].map(({ sessionId, count }) => [sessionId, count]),
+  );
 }
 
 /** The test's own record of taps minus undos, per session. */

@@ -135,6 +135,14 @@ describe('a refused change', () => {
     expect(getServerTotal()).toBe(5);
   });
 
+  it('is retried after an unanswered change, which would otherwise show twice', async () => {
+    server.faults = ['refused', 'lost', undefined, 'unreachable'];
+    await phone.chantSession(5);
+    await phone.chantSession(2);
+    await phone.launchApp();
+    expect(phone.data.view.lifetimeTotal).toBe(7);
+  });
+
   it('is replaced by a newer value of the same setting', async () => {
     await submitName('Old');
     await submitName('New');
