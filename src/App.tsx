@@ -5,11 +5,11 @@ import { TiroDevanagariHindi_400Regular } from '@expo-google-fonts/tiro-devanaga
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LaunchFailure } from './components/app/LaunchFailure';
+import { TextProvider } from './components/app/TextProvider';
 import { FONTS } from './constants/theme';
 import { AppStoresContext } from './hooks/useAppStores';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -56,9 +56,9 @@ export function App({ services }: { services: AppServices }): ReactNode {
           <LaunchFailure onRetry={retryLaunch} />
         ) : (
           <AppStoresContext value={stores}>
-            <I18nextProvider i18n={stores.i18n}>
+            <TextProvider i18n={stores.i18n}>
               <RootNavigator />
-            </I18nextProvider>
+            </TextProvider>
           </AppStoresContext>
         )}
       </SafeAreaProvider>

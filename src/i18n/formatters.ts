@@ -12,6 +12,9 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
+/** Stands in for a number in text that is translated once and filled in on every tap. */
+export const COUNT_PLACEHOLDER = '#';
+
 const REFERENCE_SUNDAY = '2023-12-31';
 
 export interface Formatters {

@@ -61,6 +61,7 @@ defineScenario('leaderboard', async ({ t, openPhone, captureState }) => {
   await pressButton(page, t('leaderboard.title'));
   await captureState(page, 'leaderboard-introduction');
   await page.getByRole('switch').click();
+  await pressSheetButton(page, t('leaderboard.confirm'));
   await page.getByTestId('own-rank').waitFor();
   await deleteEntries();
   await captureState(page, 'leaderboard');

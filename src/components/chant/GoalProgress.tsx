@@ -1,5 +1,5 @@
 import { countCompletedMalas, getGoalFraction, type Goal } from '@core';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,7 +8,7 @@ import { Stack } from '@/components/ui/Stack';
 import { useAccountData } from '@/hooks/useAccount';
 import { useEnvironment } from '@/hooks/useAppStores';
 import { useText } from '@/hooks/useText';
-import { formatDuration, formatGoal } from '@/i18n/formatters';
+import { COUNT_PLACEHOLDER, formatDuration, formatGoal } from '@/i18n/formatters';
 import { getLiveAmount } from '@/stores/account/accountStore';
 
 interface GoalProgressProps {
@@ -28,23 +28,20 @@ function GoalBar({ goal, isOnGradient }: GoalProgressProps): ReactNode {
 }
 
 function GoalCaption({ goal, isOnGradient }: GoalProgressProps): ReactNode {
-  const { t } = useText();
+  const { t, formatNumber } = useText();
   const today = useEnvironment('today');
   const achieved = useAccountData((data) => {
     const amount = getLiveAmount(data, today, goal.type === 'minutes' ? 'seconds' : 'count');
     return goal.type === 'malas' ? countCompletedMalas(amount) : amount;
   });
 
-  function formatCaption(): string {
-    const goalText = formatGoal(goal, t);
-    if (goal.type === 'minutes') {
-      return t('chant.timer', { elapsed: formatDuration(achieved), goal: goalText });
-    }
-    return t(achieved >= goal.target ? 'home.goalMet' : 'chant.progress', {
-      achieved,
-      goal: goalText,
-    });
-  }
+  const isTimer = goal.type === 'minutes';
+  const countKey = achieved >= goal.target ? 'home.goalMet' : 'chant.progress';
+  const key = isTimer ? 'chant.timer' : countKey;
+  const template = useMemo(
+    () => t(key, { achieved: COUNT_PLACEHOLDER, goal: formatGoal(goal, t) }),
+    [goal, key, t],
+  );
 
   return (
     <AppText
@@ -53,7 +50,10 @@ function GoalCaption({ goal, isOnGradient }: GoalProgressProps): ReactNode {
       isCentered
       style={styles.caption}
     >
-      {formatCaption()}
+      {template.replace(
+        COUNT_PLACEHOLDER,
+        isTimer ? formatDuration(achieved) : formatNumber(achieved),
+      )}
     </AppText>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { ColorName } from '@/constants/theme';
 import { useLiveAmount } from '@/hooks/useAccount';
 import { useText } from '@/hooks/useText';
+import { COUNT_PLACEHOLDER } from '@/i18n/formatters';
 import type { Milestone } from '@/stores/chantController';
 
 interface LiveCountProps {
@@ -23,6 +24,10 @@ export function LiveCount({ size, color, detailColor, milestone }: LiveCountProp
   const malaNumber = getMalaNumber(count);
   const figure = formatNumber(count);
   const detailSize = size > 72 ? 20 : 16;
+  const positionTemplate = useMemo(
+    () => t('chant.beadPosition', { position: COUNT_PLACEHOLDER }),
+    [t],
+  );
   const malaLabel = useMemo(
     () => (
       <AppText variant="strong" size={detailSize} color={color} maxFontSizeMultiplier={1.15}>
@@ -57,7 +62,7 @@ export function LiveCount({ size, color, detailColor, milestone }: LiveCountProp
         ) : (
           <>
             {malaLabel}
-            {` · ${t('chant.beadPosition', { position: getMalaPosition(count) })}`}
+            {` · ${positionTemplate.replace(COUNT_PLACEHOLDER, String(getMalaPosition(count)))}`}
           </>
         )}
       </AppText>

@@ -1,5 +1,5 @@
 import { getMalaNumber, getMalaPosition, MALA_SIZE } from '@core';
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useLiveAmount } from '@/hooks/useAccount';
@@ -31,13 +31,22 @@ interface BeadProps {
   diameter: number;
   color: string;
   scale?: number;
+  children?: ReactNode;
 }
 
-const Bead = memo(function Bead({ position, diameter, color, scale = 1 }: BeadProps): ReactNode {
+const Bead = memo(function Bead({
+  position,
+  diameter,
+  color,
+  scale = 1,
+  children,
+}: BeadProps): ReactNode {
   return (
     <View
       style={[styles.bead, getBeadFrame(position, diameter, scale), { backgroundColor: color }]}
-    />
+    >
+      {children}
+    </View>
   );
 });
 
@@ -69,6 +78,10 @@ export function MalaRing({ diameter }: { diameter: number }): ReactNode {
   const { colors } = useTheme();
   const count = useLiveAmount('count');
   const position = getMalaPosition(count);
+  const currentBeadCore = useMemo(
+    () => <View style={[styles.bead, styles.core, { backgroundColor: colors.accent }]} />,
+    [colors],
+  );
   return (
     <View
       testID="mala-ring"
@@ -83,10 +96,9 @@ export function MalaRing({ diameter }: { diameter: number }): ReactNode {
         />
       ))}
       {position > 0 && (
-        <Bead position={position} diameter={diameter} color={colors.softAccent} scale={3.4} />
-      )}
-      {position > 0 && (
-        <Bead position={position} diameter={diameter} color={colors.accent} scale={2} />
+        <Bead position={position} diameter={diameter} color={colors.softAccent} scale={3.4}>
+          {currentBeadCore}
+        </Bead>
       )}
     </View>
   );
@@ -94,5 +106,6 @@ export function MalaRing({ diameter }: { diameter: number }): ReactNode {
 
 const styles = StyleSheet.create({
   bead: { position: 'absolute', borderRadius: 32 },
+  core: { top: '20%', left: '20%', width: '60%', height: '60%' },
   reversed: { transform: [{ scaleX: -1 }] },
 });

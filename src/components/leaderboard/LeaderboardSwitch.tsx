@@ -11,12 +11,8 @@ import { setLeaderboardOptIn } from '@/stores/account/serverActions';
 
 import { LeaderboardDisclosure } from './LeaderboardDisclosure';
 
-/** Unless the screen already shows the disclosure, opting in shows it first. */
-export function LeaderboardSwitch({
-  isDisclosureShown,
-}: {
-  isDisclosureShown?: boolean;
-}): ReactNode {
+/** Opting in asks for confirmation with the disclosure. Opting out is immediate. */
+export function LeaderboardSwitch(): ReactNode {
   const { t } = useText();
   const account = useAccount();
   const { profile } = useView();
@@ -33,9 +29,7 @@ export function LeaderboardSwitch({
         caption={isOnline ? action.errorMessage : t('leaderboard.needsConnection')}
         isOn={profile.leaderboardOptIn}
         isBusy={action.isPending}
-        onChange={(isOn) =>
-          isOn && !isDisclosureShown ? sheet.openSheet() : action.runAction(isOn)
-        }
+        onChange={(isOn) => (isOn ? sheet.openSheet() : action.runAction(isOn))}
       />
       <ConfirmSheet
         sheet={sheet}

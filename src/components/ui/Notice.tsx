@@ -13,18 +13,29 @@ interface NoticeProps {
   icon: IconName;
   title?: string;
   body: string;
+  maxFontSizeMultiplier?: number;
   actions?: { label: string; onPress: () => void }[];
 }
 
 /** A calm banner in the flow of a screen. */
-export function Notice({ icon, title, body, actions }: NoticeProps): ReactNode {
+export function Notice({
+  icon,
+  title,
+  body,
+  maxFontSizeMultiplier = 2,
+  actions,
+}: NoticeProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors.tint }]}>
       <Icon name={icon} />
       <Stack isFlexible>
         {title !== undefined && <AppText variant="strong">{title}</AppText>}
-        <AppText size={15} color={title ? 'mutedText' : 'text'}>
+        <AppText
+          size={15}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          color={title ? 'mutedText' : 'text'}
+        >
           {body}
         </AppText>
         {actions && (

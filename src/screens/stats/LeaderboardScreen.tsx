@@ -20,7 +20,7 @@ import { useTheme } from '@/hooks/useTheme';
 function SwitchCard(): ReactNode {
   return (
     <ListCard>
-      <LeaderboardSwitch isDisclosureShown />
+      <LeaderboardSwitch />
     </ListCard>
   );
 }

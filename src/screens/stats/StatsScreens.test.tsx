@@ -48,6 +48,7 @@ it('needs a connection to remove a synced manual entry', async () => {
 it('leaves the leaderboard switch off while offline, and says why', async () => {
   await pressControl('Leaderboard');
   await pressControl('Join the leaderboard', 'switch');
+  await pressControl('Join');
   expect(screen.getByRole('switch', { checked: false })).toHaveTextContent(/needs a connection/);
 });
 
