@@ -1,6 +1,6 @@
+import { readStoredAccount } from './account/accountStorage';
 import { createFakePhone } from '../../test/fakes/fakePhone';
 import storedValues from '../../test/fixtures/phoneVersion1.json';
-import { readStoredAccount } from './account/accountStorage';
 
 describe('data stored at schemaVersion 1', () => {
   let phone;

@@ -16,11 +16,11 @@ import { dumpDatabase } from '../support/database';
 import { readGroup, seedAccounts } from '../support/seeds';
 import { context, countOutcomes, getOutcome } from '../support/serverContext';
 
-let adminId, memberId, newestId, outsiderId;
+let adminId, memberId, newestId, nonMemberId;
 let groupId, inviteCode;
 
 beforeEach(async () => {
-  [adminId, memberId, newestId, outsiderId] = await seedAccounts(context, 4);
+  [adminId, memberId, newestId, nonMemberId] = await seedAccounts(context, 4);
   ({ groupId, inviteCode } = await seedGroup(context, [adminId, memberId, newestId]));
 });
 
@@ -30,23 +30,23 @@ describe('invites', () => {
   });
 
   it('reveal only the group name', async () => {
-    expect(await previewInvite(context, outsiderId, { inviteCode })).toEqual({
+    expect(await previewInvite(context, nonMemberId, { inviteCode })).toEqual({
       groupName: 'Sharma Parivar',
     });
   });
 
   it('stop working once regenerated', async () => {
     await regenerateInviteCode(context, adminId, { groupId });
-    expect(await getOutcome(joinGroup(context, outsiderId, { inviteCode }))).toBe(
+    expect(await getOutcome(joinGroup(context, nonMemberId, { inviteCode }))).toBe(
       'invite-not-found',
     );
   });
 
   it('cannot be looked up after 20 failures in an hour', async () => {
     for (let index = 0; index < 20; index += 1) {
-      await getOutcome(previewInvite(context, outsiderId, { inviteCode: 'ZZZZZZZZ' }));
+      await getOutcome(previewInvite(context, nonMemberId, { inviteCode: 'ZZZZZZZZ' }));
     }
-    expect(await getOutcome(joinGroup(context, outsiderId, { inviteCode }))).toBe('rate-limited');
+    expect(await getOutcome(joinGroup(context, nonMemberId, { inviteCode }))).toBe('rate-limited');
   });
 });
 
@@ -56,7 +56,7 @@ describe('createGroup with an existing groupId', () => {
   });
 
   it('refuses anyone else', async () => {
-    expect(await getOutcome(createGroup(context, outsiderId, { groupId, name: 'Mine' }))).toBe(
+    expect(await getOutcome(createGroup(context, nonMemberId, { groupId, name: 'Mine' }))).toBe(
       'not-admin',
     );
   });
@@ -70,7 +70,7 @@ describe('joining', () => {
   });
 
   it('fills a one-member group to 50 when 60 users join at once', async () => {
-    const group = await seedGroup(context, [outsiderId]);
+    const group = await seedGroup(context, [nonMemberId]);
     const joins = (await seedAccounts(context, 60)).map((userId) =>
       joinGroup(context, userId, group),
     );
@@ -80,10 +80,10 @@ describe('joining', () => {
 
   it('keeps a user within 10 groups when creations and joins race', async () => {
     const creations = Array.from({ length: 11 }, () =>
-      createGroup(context, outsiderId, { groupId: randomUUID(), name: 'Satsang' }),
+      createGroup(context, nonMemberId, { groupId: randomUUID(), name: 'Satsang' }),
     );
     expect(
-      await countOutcomes([...creations, joinGroup(context, outsiderId, { inviteCode })]),
+      await countOutcomes([...creations, joinGroup(context, nonMemberId, { inviteCode })]),
     ).toEqual({ ok: 10, 'group-limit-reached': 2 });
   });
 });
@@ -105,7 +105,7 @@ describe('leaving', () => {
   });
 
   it('refuses a user who is not a member', async () => {
-    expect(await getOutcome(leaveGroup(context, outsiderId, { groupId }))).toBe('not-member');
+    expect(await getOutcome(leaveGroup(context, nonMemberId, { groupId }))).toBe('not-member');
   });
 });
 

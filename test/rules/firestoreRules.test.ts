@@ -32,7 +32,7 @@ const EXPECTED_READERS = {
 const OWNER_WRITABLE_COLLECTIONS = ['deities', 'sankalps'];
 
 let environment;
-let ownerId, memberId, strangerId, groupId;
+let ownerId, memberId, nonMemberId, groupId;
 let clients;
 
 beforeAll(async () => {
@@ -46,11 +46,11 @@ afterAll(() => environment.cleanup());
 
 beforeEach(async () => {
   ({ ownerId, memberId, groupId } = await seedEveryFeature(context));
-  strangerId = await seedAccount(context);
+  nonMemberId = await seedAccount(context);
   clients = {
     owner: environment.authenticatedContext(ownerId).firestore(),
     member: environment.authenticatedContext(memberId).firestore(),
-    stranger: environment.authenticatedContext(strangerId).firestore(),
+    nonMember: environment.authenticatedContext(nonMemberId).firestore(),
     signedOut: environment.unauthenticatedContext().firestore(),
   };
 });
@@ -91,9 +91,9 @@ describe.each(Object.values(COLLECTIONS))('%s', (name) => {
     );
   });
 
-  it('cannot be listed by a stranger', async () => {
+  it('cannot be listed by a non-member', async () => {
     const { collectionPath } = await findOwnerDocument(name);
-    expect(await getOutcome(clients.stranger.collection(collectionPath).get())).toBe(DENIED);
+    expect(await getOutcome(clients.nonMember.collection(collectionPath).get())).toBe(DENIED);
   });
 
   it(`is added to only by [${expectedWriters}]`, async () => {
@@ -159,10 +159,10 @@ it('denies a chant text beyond ten times its limit', async () => {
 });
 
 it.each(OWNER_WRITABLE_COLLECTIONS)(
-  'denies a stranger taking over a document in %s',
+  'denies a non-member taking over a document in %s',
   async (name) => {
     const { path } = await findOwnerDocument(name);
-    expect(await getOutcome(clients.stranger.doc(path).update({ ownerId: strangerId }))).toBe(
+    expect(await getOutcome(clients.nonMember.doc(path).update({ ownerId: nonMemberId }))).toBe(
       DENIED,
     );
   },
@@ -177,10 +177,10 @@ it.each([
 });
 
 it('lets another opted-in user list the leaderboard', async () => {
-  clients.stranger = environment
+  clients.nonMember = environment
     .authenticatedContext(await seedAccount(context, { leaderboardOptIn: true }))
     .firestore();
-  expect((await clients.stranger.collection('leaderboard').get()).size).toBe(2);
+  expect((await clients.nonMember.collection('leaderboard').get()).size).toBe(2);
 });
 
 describe('groups', () => {
@@ -200,8 +200,8 @@ describe('groups', () => {
     ).toEqual([]);
   });
 
-  it('accept no member document from a stranger', async () => {
-    const reference = clients.stranger.collection(getMembersPath(groupId)).doc(strangerId);
+  it('accept no member document from a non-member', async () => {
+    const reference = clients.nonMember.collection(getMembersPath(groupId)).doc(nonMemberId);
     expect(await getOutcome(reference.set({ displayName: 'Stranger' }))).toBe(DENIED);
   });
 

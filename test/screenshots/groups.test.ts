@@ -71,22 +71,22 @@ defineScenario('a full group', async ({ t, openPhone, captureState }) => {
     deityId: 'krishna',
     dailyCounts: [2_000 * (50 - index)],
   }));
-  const outsiderId = userIds.pop();
+  const nonMemberId = userIds.pop();
   const { groupId, inviteCode } = await seedGroup(server, userIds, LONG_GROUP_NAME);
 
-  const outsider = await openPhone(outsiderId);
-  await openTab(outsider, t('tabs.Groups'));
-  await pressButton(outsider, t('groups.join'));
-  await captureState(outsider, 'join');
-  await outsider.goto('/join/ZZZZZZZZ');
-  await getText(outsider, t('errors.invite-not-found')).waitFor();
-  await captureState(outsider, 'join-not-found');
-  await outsider.goto(`/join/${inviteCode}`);
-  await getButton(outsider, t('join.confirm')).waitFor();
-  await captureState(outsider, 'join-preview');
-  await pressButton(outsider, t('join.confirm'));
-  await getText(outsider, t('errors.group-full')).waitFor();
-  await captureState(outsider, 'join-full');
+  const nonMember = await openPhone(nonMemberId);
+  await openTab(nonMember, t('tabs.Groups'));
+  await pressButton(nonMember, t('groups.join'));
+  await captureState(nonMember, 'join');
+  await nonMember.goto('/join/ZZZZZZZZ');
+  await getText(nonMember, t('errors.invite-not-found')).waitFor();
+  await captureState(nonMember, 'join-not-found');
+  await nonMember.goto(`/join/${inviteCode}`);
+  await getButton(nonMember, t('join.confirm')).waitFor();
+  await captureState(nonMember, 'join-preview');
+  await pressButton(nonMember, t('join.confirm'));
+  await getText(nonMember, t('errors.group-full')).waitFor();
+  await captureState(nonMember, 'join-full');
 
   const member = await openPhone(userIds[1]);
   await member.goto(`/join/${inviteCode}`);

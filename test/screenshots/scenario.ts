@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 
 import { createI18n, getLocaleTag } from '@/i18n/createI18n';
 
-import { applyFontScale, findLayoutProblems } from './pageAudit';
+import { applyFontScale, findLayoutProblems } from '../support/pageAudit';
 import { test } from '../support/playwright';
 
 const LARGE = { width: 390, height: 844, insets: { top: 47, bottom: 24 } };

@@ -19,7 +19,7 @@ const PETAL_COUNT = 40;
 /** Evenly spaced columns. The fraction of a large square root scatters height and size. */
 const PETALS = Array.from({ length: PETAL_COUNT }, (_, index) => ({
   x: index / PETAL_COUNT,
-  lag: (1_000 * Math.sqrt(index + 2)) % 1,
+  delayFraction: (1_000 * Math.sqrt(index + 2)) % 1,
   size: 11 + 9 * ((1_000 * Math.sqrt(index + 50)) % 1),
   turnDegrees: (index % 2 === 0 ? 1 : -1) * (160 + 9 * index),
   color: PETAL_COLORS[index % PETAL_COLORS.length],
@@ -40,8 +40,8 @@ const Petal = memo(function Petal({ petal, progress }: PetalProps): ReactNode {
     const fall = isMotionReduced ? RESTING_PROGRESS : progress.get();
     return {
       transform: [
-        { translateX: petal.x * width + 20 * Math.sin(7 * (fall + petal.lag)) },
-        { translateY: (1.45 * fall - 0.5 * petal.lag) * height },
+        { translateX: petal.x * width + 20 * Math.sin(7 * (fall + petal.delayFraction)) },
+        { translateY: (1.45 * fall - 0.5 * petal.delayFraction) * height },
         { rotate: `${fall * petal.turnDegrees}deg` },
       ],
     };

@@ -8,7 +8,7 @@ import { useAppStores, useEnvironment } from '@/hooks/useAppStores';
 import { useText } from '@/hooks/useText';
 import type { ProfileSetupScreenProps } from '@/navigation/routes';
 
-/** Opens a returning user's account. Only the server's word that there is none starts onboarding. */
+/** Opens a returning user's account. Onboarding starts only if the server reports no profile. */
 export function AccountLoadingScreen({
   navigation,
   route,

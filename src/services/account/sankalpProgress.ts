@@ -12,7 +12,7 @@ import {
 
 import type { Snapshot } from './snapshot';
 
-/** A projection further away than this says nothing useful. */
+/** A finish date further away than this is not projected. */
 const MAX_PROJECTED_DAYS = 100 * 365;
 
 export interface SankalpProgress {

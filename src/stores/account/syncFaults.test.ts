@@ -23,28 +23,28 @@ function readPersistedCounts(storage) {
 }
 
 /** The test's own record of taps minus undos, per session. */
-function recordCount(ledger, phone, countChange) {
+function recordCount(expectedSessions, phone, countChange) {
   const { sessionId } = phone.data.activeSession;
-  const count = Math.max(0, (ledger.get(sessionId)?.count ?? 0) + countChange);
-  ledger.set(sessionId, { sessionId, phone, count });
+  const count = Math.max(0, (expectedSessions.get(sessionId)?.count ?? 0) + countChange);
+  expectedSessions.set(sessionId, { sessionId, phone, count });
 }
 
 const STEPS = {
-  async addTaps({ phone, ledger }, tapCount) {
+  async addTaps({ phone, expectedSessions }, tapCount) {
     await phone.setForeground(true);
     if (!phone.data.activeSession) phone.account.recorder.startRecording('counter');
     await phone.addTaps(tapCount);
-    recordCount(ledger, phone, tapCount);
+    recordCount(expectedSessions, phone, tapCount);
   },
-  undoTap({ phone, ledger }) {
+  undoTap({ phone, expectedSessions }) {
     phone.account.recorder.undoTap();
-    if (phone.data.activeSession) recordCount(ledger, phone, -1);
+    if (phone.data.activeSession) recordCount(expectedSessions, phone, -1);
   },
-  async killProcess({ phone, ledger }) {
+  async killProcess({ phone, expectedSessions }) {
     // Only a phone whose storage has been faulty may lose the taps that it had not persisted.
     if (phone.hasStorageFault) {
       const persistedCounts = readPersistedCounts(phone.storage);
-      for (const entry of ledger.values()) {
+      for (const entry of expectedSessions.values()) {
         if (entry.phone === phone) entry.count = persistedCounts.get(entry.sessionId) ?? 0;
       }
     }
@@ -60,8 +60,8 @@ const STEPS = {
   completeWrite: ({ phone }) => phone.storage.completeWrite(),
   addRequestFault: ({ phone }, fault) => phone.server.faults.push(fault),
   deliverMessage: ({ phone }) => phone.server.deliverNext(),
-  advanceTime: (_world, durationMs) => jest.advanceTimersByTime(durationMs),
-  moveClock: (_world, hourCount) => jest.setSystemTime(Date.now() + hourCount * HOUR_MS),
+  advanceTime: (_model, durationMs) => jest.advanceTimersByTime(durationMs),
+  moveClock: (_model, hourCount) => jest.setSystemTime(Date.now() + hourCount * HOUR_MS),
   changeTimezone: ({ phone }, timezone) => Object.assign(phone, { timezone }),
 };
 
@@ -99,8 +99,8 @@ const scheduleArbitrary = fc.array(
 );
 
 /** A phone shows all of its own taps, and at most those of the other phone that the server has. */
-function expectDisplayedOnce(phone, ledger) {
-  const entries = [...ledger.values()];
+function expectDisplayedOnce(phone, expectedSessions) {
+  const entries = [...expectedSessions.values()];
   const ownCount = sumCounts(entries.filter((entry) => entry.phone === phone));
   const otherCount = sumCounts(
     entries.filter(
@@ -120,22 +120,22 @@ async function runSchedule(steps) {
   jest.setSystemTime(new Date('2027-01-08T23:30+05:30'));
   const server = createMemoryServer();
   const phones = [await createSignedInPhone(server), await createSignedInPhone(server)];
-  const ledger = new Map();
+  const expectedSessions = new Map();
 
   for (const { name, phoneIndex, argument } of steps) {
-    await STEPS[name]({ phone: phones[phoneIndex], ledger }, argument);
+    await STEPS[name]({ phone: phones[phoneIndex], expectedSessions }, argument);
     await flushPromises();
-    phones.forEach((phone) => expectDisplayedOnce(phone, ledger));
+    phones.forEach((phone) => expectDisplayedOnce(phone, expectedSessions));
   }
 
   server.faults = [];
   for (const phone of [...phones, ...phones]) {
     phone.storage.setWriteMode('succeed');
     await phone.setOnline(true);
-    await STEPS.killProcess({ phone, ledger });
+    await STEPS.killProcess({ phone, expectedSessions });
     server.deliverAll();
   }
-  const expectedTotal = sumCounts([...ledger.values()]);
+  const expectedTotal = sumCounts([...expectedSessions.values()]);
   expect(server.snapshots.get('meera').lifetimeTotal).toBe(expectedTotal);
   expect(phones.map(({ data }) => data.view.lifetimeTotal)).toEqual([expectedTotal, expectedTotal]);
 }
