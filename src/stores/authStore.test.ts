@@ -1,5 +1,6 @@
 import { createFakePhone, createSignedInPhone } from '../../test/fakes/fakePhone';
 import { createSnapshot } from '../../test/fakes/memoryServer';
+import { saveReminder } from './account/reminderActions';
 
 function listStoredText(phone) {
   return [...phone.storage.values].flat().join();
@@ -44,6 +45,22 @@ it('keeps unsynced taps when Auth drops the user', async () => {
   expect(phone.account).toBeNull();
   await phone.signIn();
   expect(phone.data.view.lifetimeTotal).toBe(5);
+});
+
+it('keeps reminders when Auth drops the user', async () => {
+  const phone = await createSignedInPhone();
+  saveReminder(phone.account, { id: 'morning', time: '05:30', weekdays: [1], enabled: true });
+  phone.server.faults = ['signed-out'];
+  await phone.launchApp();
+  await phone.signIn();
+  expect(phone.data.state.reminders).toHaveLength(1);
+});
+
+it('erases a fully synced copy when Auth drops the user', async () => {
+  const phone = await createSignedInPhone();
+  phone.server.faults = ['signed-out'];
+  await phone.launchApp();
+  expect(listStoredText(phone)).not.toContain('meera');
 });
 
 it("erases the user's data from the phone with the account", async () => {

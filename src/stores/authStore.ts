@@ -4,12 +4,13 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AppServices } from '@/services/appServices';
 import { getFailureReason } from '@/services/backend/backendError';
 
-import { createAccountState, listUnsyncedChanges } from './account/accountState';
+import { createAccountState } from './account/accountState';
 import {
   eraseStoredAccount,
   readStoredAccount,
   type StoredAccount,
 } from './account/accountStorage';
+import { hasLocalOnlyData } from './account/accountStore';
 import { openAccount, type Account } from './account/openAccount';
 import type { AccessLossReason } from './account/syncWorker';
 import type { DeviceStore } from './deviceStore';
@@ -89,10 +90,9 @@ export async function loadAuthStore(
       // The callable is idempotent, and completes a deletion that failed midway.
       return deleteAccount(userId);
     }
-    // Auth does not say whether the account still exists, so anything unsynced is kept.
+    // Auth does not say whether the account still exists, so data without a server copy is kept.
     const data = store.getState().account?.store.getState();
-    const isSynced = data && !data.activeSession && listUnsyncedChanges(data.state).length === 0;
-    return isSynced ? endSignIn(userId) : signOut();
+    return data && !hasLocalOnlyData(data) ? endSignIn(userId) : signOut();
   }
 
   async function guardAccess<Result>(userId: string, request: Promise<Result>): Promise<Result> {

@@ -5,7 +5,7 @@ import type { Snapshot } from '@/services/account/snapshot';
 import { createStorageWriter, type StorageWriter } from '@/services/storage/storageWriter';
 import type { KeyValueStorage } from '@/services/storage/storedValue';
 
-import { projectView, type AccountState } from './accountState';
+import { listUnsyncedChanges, projectView, type AccountState } from './accountState';
 import { getAccountKeys, type GroupCache } from './accountStorage';
 import type { ActiveSession } from './activeSession';
 
@@ -84,4 +84,10 @@ export function getLiveAmount(
 ): number {
   const openAmount = activeSession?.date === date ? activeSession[field] : 0;
   return (view.tallies[date]?.[field] ?? 0) + openAmount;
+}
+
+export function hasLocalOnlyData({ state, activeSession }: AccountData): boolean {
+  return (
+    activeSession !== null || listUnsyncedChanges(state).length > 0 || state.reminders.length > 0
+  );
 }
