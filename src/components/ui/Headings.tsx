@@ -61,7 +61,7 @@ export function PageTitle({ title, body, icon }: PageTitleProps): ReactNode {
           {title}
         </AppText>
         {body !== undefined && (
-          <AppText color="mutedText" style={styles.body}>
+          <AppText color="mutedText" maxFontSizeMultiplier={1.4} style={styles.body}>
             {body}
           </AppText>
         )}
