@@ -1,6 +1,6 @@
+import { saveReminder } from './account/reminderActions';
 import { createFakePhone, createSignedInPhone } from '../../test/fakes/fakePhone';
 import { createSnapshot } from '../../test/fakes/memoryServer';
-import { saveReminder } from './account/reminderActions';
 
 function listStoredText(phone) {
   return [...phone.storage.values].flat().join();
