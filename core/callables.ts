@@ -9,7 +9,7 @@ import { MAX_GROUP_NAME_LENGTH } from './limits';
 import { LINK_TOKEN_PATTERN } from './links';
 import { displayNameSchema, emailSchema, languageSchema } from './profile';
 import type { PushResult } from './push';
-import { sessionSchema } from './session';
+import { manualRemovalSchema, sessionSchema } from './session';
 import type { Totals } from './tally';
 import { createTextSchema } from './text';
 
@@ -52,7 +52,7 @@ export const CALLABLE_REQUEST_SCHEMAS = {
     path: ['minutes'],
     message: 'minutes must be 0 when mode is manual',
   }),
-  removeManualSession: sessionSchema.pick({ sessionId: true, date: true, goal: true }),
+  removeManualSession: manualRemovalSchema,
   createGroup: groupRequestSchema.extend({ name: groupNameSchema }),
   previewInvite: inviteRequestSchema,
   joinGroup: inviteRequestSchema,

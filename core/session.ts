@@ -33,6 +33,9 @@ export const manualEntrySchema = sessionSchema.pick({ sessionId: true, date: tru
 /** A session with mode `manual` that has not been removed. */
 export type ManualEntry = z.infer<typeof manualEntrySchema>;
 
+export const manualRemovalSchema = sessionSchema.pick({ sessionId: true, date: true, goal: true });
+export type ManualRemoval = z.infer<typeof manualRemovalSchema>;
+
 export function sumCounts(items: { count: number }[]): number {
   return items.reduce((total, { count }) => total + count, 0);
 }

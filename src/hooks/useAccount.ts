@@ -39,8 +39,8 @@ export function useStreaks(): Streaks {
   return calculateStreaks(useView().chantDateRanges, useEnvironment('today'));
 }
 
-/** Returns today's `field` including the open session, so the caller renders on each change. */
-export function useLiveAmount(field: 'count' | 'seconds'): number {
+/** Returns today's count including the open session, so the caller renders on each tap. */
+export function useLiveCount(): number {
   const today = useEnvironment('today');
-  return useAccountData((data) => getLiveAmount(data, today, field));
+  return useAccountData((data) => getLiveAmount(data, today, 'count'));
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { getFailureReason } from '@/services/backend/backendError';
@@ -7,6 +7,7 @@ import { watchGroup } from '@/stores/account/groupActions';
 
 import { useAccount, useAccountData } from './useAccount';
 import { useEnvironment } from './useAppStores';
+import { useIsScreenActive } from './useIsScreenActive';
 
 /** Listeners wait silently on a dead connection, so their first result has a timeout. */
 const FIRST_RESULT_TIMEOUT_MS = 15_000;
@@ -23,8 +24,7 @@ export function useGroup(groupId: string, isPaused = false): LiveGroup {
   const account = useAccount();
   const navigation = useNavigation();
   const today = useEnvironment('today');
-  const isForeground = useEnvironment('isForeground');
-  const isListening = useIsFocused() && isForeground && !isPaused;
+  const isListening = useIsScreenActive() && !isPaused;
   const group = useAccountData(({ groupCache }) =>
     groupCache.details.find(({ id }) => id === groupId),
   );

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { ReceivedNudge } from '@/services/groups/groupModels';
 
 import { useAccount, useAccountData } from './useAccount';
 import { useEnvironment } from './useAppStores';
+import { useIsScreenActive } from './useIsScreenActive';
 
 interface ReceivedNudges {
   senderNames: string[];
@@ -15,8 +15,7 @@ interface ReceivedNudges {
 export function useReceivedNudges(): ReceivedNudges {
   const { gateway, store } = useAccount();
   const dayStartsAt = useEnvironment('dayStartsAt');
-  const isForeground = useEnvironment('isForeground');
-  const isListening = useIsFocused() && isForeground;
+  const isListening = useIsScreenActive();
   const clearedAt = useAccountData(({ state }) =>
     Math.max(state.lastChantedAt ?? 0, state.lastDismissedNudgeAt ?? 0),
   );

@@ -12,7 +12,7 @@ import {
 } from './account/accountStorage';
 import { hasLocalOnlyData } from './account/accountStore';
 import { openAccount, type Account } from './account/openAccount';
-import type { AccessLossReason } from './account/syncWorker';
+import { isAccessLossReason, type AccessLossReason } from './account/syncWorker';
 import type { DeviceStore } from './deviceStore';
 import type { EnvironmentStore } from './environmentStore';
 
@@ -100,7 +100,7 @@ export async function loadAuthStore(
       return await request;
     } catch (error) {
       const reason = getFailureReason(error);
-      if (reason === 'account-deleted' || reason === 'signed-out') {
+      if (isAccessLossReason(reason)) {
         await handleAccessLoss(userId, reason);
       }
       throw error;

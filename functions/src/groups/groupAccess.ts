@@ -1,4 +1,4 @@
-import { getGroupPath, type GroupDocument } from '@core';
+import { getGroupPath, type GroupDocument, type UserDocument } from '@core';
 import type { DocumentReference, DocumentSnapshot, Precondition } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../platform/context';
@@ -46,6 +46,14 @@ export async function readGroupAsAdmin(
   return requireAdmin(await findGroup(context, groupId), userId);
 }
 
-export function createNotMemberError(userId: string, groupId: string): ReasonError {
-  return new ReasonError('not-member', `user ${userId} is not a member of group ${groupId}`);
+/** Returns `user`, the document of `userId`. Throws if it is missing or does not list `groupId`. */
+export function requireMember(
+  user: UserDocument | undefined,
+  userId: string,
+  groupId: string,
+): UserDocument {
+  if (!user?.groupIds.includes(groupId)) {
+    throw new ReasonError('not-member', `user ${userId} is not a member of group ${groupId}`);
+  }
+  return user;
 }

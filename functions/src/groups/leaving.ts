@@ -1,7 +1,7 @@
 import { COLLECTIONS, getMemberPath, getUserPath, type CallableRequest } from '@core';
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 
-import { createNotMemberError, findGroup, type StoredGroup } from './groupAccess';
+import { findGroup, requireMember, type StoredGroup } from './groupAccess';
 import type { ServerContext } from '../platform/context';
 import { commitOptimistically, deleteQueryResults } from '../platform/firestore';
 import { readActiveUser } from '../profile/activeUser';
@@ -70,8 +70,6 @@ export async function leaveGroup(
   { groupId }: CallableRequest<'leaveGroup'>,
 ): Promise<void> {
   const user = await readActiveUser(context, userId);
-  if (!user.groupIds.includes(groupId)) {
-    throw createNotMemberError(userId, groupId);
-  }
+  requireMember(user, userId, groupId);
   await endMembership(context, userId, groupId);
 }

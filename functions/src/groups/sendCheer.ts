@@ -1,6 +1,6 @@
 import { getCheerPath, type CallableRequest, type CheerDocument } from '@core';
 
-import { createNotMemberError } from './groupAccess';
+import { requireMember } from './groupAccess';
 import { incrementGroupDaily } from './groupCredits';
 import type { ServerContext } from '../platform/context';
 import { readActiveUser } from '../profile/activeUser';
@@ -12,10 +12,9 @@ export function sendCheer(
   { groupId }: CallableRequest<'sendCheer'>,
 ): Promise<void> {
   return context.firestore.runTransaction(async (transaction) => {
-    const { groupIds, today } = await readActiveUser(context, userId, transaction);
-    if (!groupIds.includes(groupId)) {
-      throw createNotMemberError(userId, groupId);
-    }
+    const user = await readActiveUser(context, userId, transaction);
+    requireMember(user, userId, groupId);
+    const { today } = user;
     const reference = context.firestore.doc(getCheerPath(groupId, userId, today));
     if (!(await transaction.get(reference)).exists) {
       const cheer: CheerDocument = { groupId, userId, date: today };

@@ -12,7 +12,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 
 import { SERVER_TEXT } from '../i18n';
-import { createNotMemberError } from './groupAccess';
+import { requireMember } from './groupAccess';
 import type { ServerContext } from '../platform/context';
 import { ReasonError } from '../platform/errors';
 import { readActiveUser } from '../profile/activeUser';
@@ -25,14 +25,10 @@ function storeNudge(
   const { firestore } = context;
   return firestore.runTransaction(async (transaction) => {
     const sender = await readActiveUser(context, fromId, transaction);
-    if (!sender.groupIds.includes(groupId)) {
-      throw createNotMemberError(fromId, groupId);
-    }
+    requireMember(sender, fromId, groupId);
     const recipientSnapshot = await transaction.get(firestore.doc(getUserPath(toId)));
-    const recipient = recipientSnapshot.data() as UserDocument | undefined;
-    if (!recipient?.groupIds.includes(groupId)) {
-      throw createNotMemberError(toId, groupId);
-    }
+    const recipientDocument = recipientSnapshot.data() as UserDocument | undefined;
+    const recipient = requireMember(recipientDocument, toId, groupId);
     // The path has no group id, so the daily limit holds across all groups.
     const reference = firestore.doc(getNudgePath(fromId, toId, sender.today));
     if ((await transaction.get(reference)).exists) {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { ColorName } from '@/constants/theme';
-import { useLiveAmount } from '@/hooks/useAccount';
+import { useLiveCount } from '@/hooks/useAccount';
 import { useText } from '@/hooks/useText';
 import { COUNT_PLACEHOLDER } from '@/i18n/formatters';
 import type { Milestone } from '@/stores/chantController';
@@ -20,7 +20,7 @@ interface LiveCountProps {
 /** Today's count above the mala number and bead position. It renders on every tap. */
 export function LiveCount({ size, color, detailColor, milestone }: LiveCountProps): ReactNode {
   const { t, formatNumber } = useText();
-  const count = useLiveAmount('count');
+  const count = useLiveCount();
   const malaNumber = getMalaNumber(count);
   const figure = formatNumber(count);
   const detailSize = size > 72 ? 20 : 16;

@@ -2,7 +2,7 @@ import { getMalaNumber, getMalaPosition, MALA_SIZE } from '@core';
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useLiveAmount } from '@/hooks/useAccount';
+import { useLiveCount } from '@/hooks/useAccount';
 import { useTheme } from '@/hooks/useTheme';
 
 /** The sumeru bead takes this many bead widths at the bottom of the ring. */
@@ -76,7 +76,7 @@ const BeadSegment = memo(function BeadSegment({
 /** Every second mala runs the other way: a practitioner never crosses the sumeru bead. */
 export function MalaRing({ diameter }: { diameter: number }): ReactNode {
   const { colors } = useTheme();
-  const count = useLiveAmount('count');
+  const count = useLiveCount();
   const position = getMalaPosition(count);
   const currentBeadCore = useMemo(
     () => <View style={[styles.bead, styles.core, { backgroundColor: colors.accent }]} />,

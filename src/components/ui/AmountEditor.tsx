@@ -1,4 +1,4 @@
-import { MALA_SIZE, parseNonNegativeInteger } from '@core';
+import { convertToNames, parseNonNegativeInteger } from '@core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -42,7 +42,7 @@ export function AmountEditor<Unit extends AmountUnit>({
       return t(`units.${unit}`);
     }
     return unit === 'malas'
-      ? t('amounts.names', { count: amount * MALA_SIZE })
+      ? t('amounts.names', { count: convertToNames(amount, unit) })
       : formatMalas(amount, t);
   }
 

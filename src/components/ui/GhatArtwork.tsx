@@ -9,13 +9,10 @@ const IMAGE_ASPECT_RATIO = 390 / 400;
 
 interface GhatArtworkProps extends Pick<ViewProps, 'style'> {
   /** A wider ratio than the image's crops the sky. */
-  aspectRatio?: number;
+  aspectRatio: number;
 }
 
-export function GhatArtwork({
-  aspectRatio = IMAGE_ASPECT_RATIO,
-  style,
-}: GhatArtworkProps): ReactNode {
+export function GhatArtwork({ aspectRatio, style }: GhatArtworkProps): ReactNode {
   const { isDark } = useTheme();
   return (
     <View aria-hidden style={[styles.frame, { aspectRatio }, style]}>

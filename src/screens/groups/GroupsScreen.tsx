@@ -1,5 +1,4 @@
 import { MAX_GROUPS_PER_USER } from '@core';
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { useAccount, useAccountData } from '@/hooks/useAccount';
 import { useEnvironment } from '@/hooks/useAppStores';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useText } from '@/hooks/useText';
 import type { TabScreenProps } from '@/navigation/routes';
 import { refreshGroups } from '@/stores/account/groupActions';
@@ -24,11 +24,10 @@ export function GroupsScreen({ navigation, route }: TabScreenProps<'Groups'>): R
   const account = useAccount();
   const groups = useAccountData(({ groupCache }) => groupCache.summaries);
   const isOnline = useEnvironment('isOnline');
-  const isForeground = useEnvironment('isForeground');
   const { isError, isFetching, refetch } = useQuery({
     queryKey: ['groups'],
     queryFn: () => refreshGroups(account),
-    enabled: useIsFocused() && isForeground && isOnline,
+    enabled: useIsScreenActive() && isOnline,
   });
   const loadState = { hasFailed: isError && !isFetching, onRetry: () => void refetch() };
   const isEmpty = groups?.length === 0;

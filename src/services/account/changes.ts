@@ -5,18 +5,18 @@ import {
   datedGoalSchema,
   evaluateGoal,
   languageSchema,
+  manualRemovalSchema,
   removeManualEntryFromTotals,
   sankalpSchema,
   sessionSchema,
   type DatedGoal,
+  type ManualRemoval,
   type Session,
 } from '@core';
 import { z } from 'zod';
 
 import { removeById, upsertById } from './collections';
 import { getTotals, replaceTotals, type Snapshot } from './snapshot';
-
-const manualRemovalSchema = sessionSchema.pick({ sessionId: true, date: true, goal: true });
 
 export const changeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('session'), session: sessionSchema }),
@@ -64,7 +64,7 @@ function applySession(snapshot: Snapshot, session: Session): Snapshot {
 
 function applyManualRemoval(
   snapshot: Snapshot,
-  { sessionId, date, goal }: z.infer<typeof manualRemovalSchema>,
+  { sessionId, date, goal }: ManualRemoval,
 ): Snapshot {
   const entry = snapshot.manualEntries.find((candidate) => candidate.sessionId === sessionId);
   if (!entry) {

@@ -13,6 +13,10 @@ const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 export type AccessLossReason = 'account-deleted' | 'signed-out';
 
+export function isAccessLossReason(reason: string): reason is AccessLossReason {
+  return reason === 'account-deleted' || reason === 'signed-out';
+}
+
 export interface SyncWorker {
   /** Sends the outbox. Resolves when the attempt ends, whether or not it succeeded. */
   syncOutbox(): Promise<void>;
@@ -98,7 +102,7 @@ export function createSyncWorker({
       retryDelayMs = FIRST_RETRY_DELAY_MS;
     } catch (error) {
       const reason = getFailureReason(error);
-      if (!isStopped && (reason === 'account-deleted' || reason === 'signed-out')) {
+      if (!isStopped && isAccessLossReason(reason)) {
         await onAccessLost(reason).catch(scheduleRetry);
       } else {
         scheduleRetry();
