@@ -61,7 +61,7 @@ describe('Group Detail', () => {
     expect(getTopRow()).toHaveTextContent(/Meera \(you\)57/);
   });
 
-  it('hands its listener over to the screen above it', async () => {
+  it('has one listener while Group Settings is open', async () => {
     await pressControl('Group settings');
     expect(phone.server.groupObservers.size).toBe(1);
   });

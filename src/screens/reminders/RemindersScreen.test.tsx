@@ -39,7 +39,13 @@ it("schedules the time chosen in the platform's picker", async () => {
   expect([...notificationCenter.scheduled.values()][0]).toMatchObject({ hour: 19, minute: 45 });
 });
 
-it('shows a banner while denied, and removes it on return from settings', async () => {
+it('shows a banner while permission is denied', async () => {
+  await openReminders('denied');
+  await addReminder();
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});
+
+it('removes the banner on return from settings', async () => {
   const phone = await openReminders('denied');
   await addReminder();
   await pressControl('Open settings');

@@ -4,7 +4,7 @@ import { planTriggers } from './planTriggers';
 
 const FRIDAY = 5;
 
-function planFor(reminders, options) {
+function planReminders(reminders, options) {
   return planTriggers({
     reminders: reminders.map((reminder) => ({
       enabled: true,
@@ -19,18 +19,18 @@ function planFor(reminders, options) {
 }
 
 it('plans one weekly trigger per selected weekday', () => {
-  expect(planFor([{ time: '05:30', weekdays: [1, 4] }])).toMatchObject([
+  expect(planReminders([{ time: '05:30', weekdays: [1, 4] }])).toMatchObject([
     { kind: 'weekly', isoWeekday: 1, hour: 5, minute: 30 },
     { kind: 'weekly', isoWeekday: 4, hour: 5, minute: 30 },
   ]);
 });
 
 it('plans nothing for a reminder that is switched off', () => {
-  expect(planFor([{ time: '05:30', enabled: false }])).toEqual([]);
+  expect(planReminders([{ time: '05:30', enabled: false }])).toEqual([]);
 });
 
 it('plans two reminders at the same time once', () => {
-  expect(planFor([{ time: '05:30' }, { time: '05:30' }])).toHaveLength(7);
+  expect(planReminders([{ time: '05:30' }, { time: '05:30' }])).toHaveLength(7);
 });
 
 describe('when today is skipped', () => {
@@ -41,24 +41,26 @@ describe('when today is skipped', () => {
       Date.parse(`2027-${day}T19:00+05:30`),
     );
     expect(
-      planFor([{ time: '19:00', weekdays: [FRIDAY] }], options).map(({ firesAt }) => firesAt),
+      planReminders([{ time: '19:00', weekdays: [FRIDAY] }], options).map(({ firesAt }) => firesAt),
     ).toEqual(expected);
   });
 
   it('keeps the weekly trigger of a reminder whose time has passed', () => {
-    expect(planFor([{ time: '05:30', weekdays: [FRIDAY] }], options)).toMatchObject([
+    expect(planReminders([{ time: '05:30', weekdays: [FRIDAY] }], options)).toMatchObject([
       { kind: 'weekly' },
     ]);
   });
 
   it('keeps the weekly triggers of other weekdays', () => {
-    const triggers = planFor([{ time: '19:00' }], options).filter(({ kind }) => kind === 'weekly');
+    const triggers = planReminders([{ time: '19:00' }], options).filter(
+      ({ kind }) => kind === 'weekly',
+    );
     expect(triggers.map(({ isoWeekday }) => isoWeekday)).toEqual([1, 2, 3, 4, 6, 7]);
   });
 
   it('plans 50 triggers for five daily reminders, within the iOS limit of 64', () => {
     const reminders = ['07:00', '09:00', '12:00', '18:00', '21:00'].map((time) => ({ time }));
-    expect(planFor(reminders, options)).toHaveLength(50);
+    expect(planReminders(reminders, options)).toHaveLength(50);
   });
 
   it.each([
@@ -66,7 +68,7 @@ describe('when today is skipped', () => {
     ['06:00', '2027-03-14T06:00-04:00'],
   ])('keeps %s on the day that daylight saving starts', (time, expected) => {
     const now = Date.parse('2027-03-07T00:10-05:00');
-    const [trigger] = planFor([{ time, weekdays: [7] }], {
+    const [trigger] = planReminders([{ time, weekdays: [7] }], {
       ...options,
       now,
       timezone: 'America/New_York',

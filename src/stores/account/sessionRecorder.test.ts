@@ -29,7 +29,7 @@ function getFigures() {
   };
 }
 
-async function chantAt(instant, tapCount) {
+async function chantSessionAt(instant, tapCount) {
   jest.setSystemTime(new Date(instant));
   await phone.chantSession(tapCount);
 }
@@ -106,7 +106,7 @@ describe('dates', () => {
   });
 
   it('continues a streak from Monday 06:00 to Tuesday 22:00', async () => {
-    for (const day of ['09', '10', '11']) await chantAt(`2027-01-${day}T06:00+05:30`, 1);
+    for (const day of ['09', '10', '11']) await chantSessionAt(`2027-01-${day}T06:00+05:30`, 1);
     jest.setSystemTime(new Date('2027-01-12T22:00+05:30'));
     await phone.launchApp();
     expect(getFigures().streak).toBe(3);
@@ -116,13 +116,13 @@ describe('dates', () => {
 
   it('puts both occurrences of a repeated hour in one tally', async () => {
     phone.timezone = 'America/New_York';
-    await chantAt('2026-11-01T01:30-04:00', 10);
-    await chantAt('2026-11-01T01:30-05:00', 10);
+    await chantSessionAt('2026-11-01T01:30-04:00', 10);
+    await chantSessionAt('2026-11-01T01:30-05:00', 10);
     expect(getCountsByDate()).toEqual({ '2026-11-01': 20 });
   });
 
   it('dates the next tap in the new time zone', async () => {
-    await chantAt('2027-01-10T00:30Z', 1);
+    await chantSessionAt('2027-01-10T00:30Z', 1);
     phone.timezone = 'America/Los_Angeles';
     await phone.chantSession(2);
     expect(getCountsByDate()).toEqual({ '2027-01-10': 1, '2027-01-09': 2 });
@@ -131,7 +131,7 @@ describe('dates', () => {
   it("keeps yesterday's goal met when the goal is raised today", async () => {
     saveGoal(phone.account, { type: 'names', target: 10 });
     await phone.chantSession(10);
-    await chantAt('2027-01-09T06:00+05:30', 10);
+    await chantSessionAt('2027-01-09T06:00+05:30', 10);
     saveGoal(phone.account, { type: 'names', target: 20 });
     expect(phone.data.view.tallies).toMatchObject({
       '2027-01-08': { goalMet: true },
@@ -140,7 +140,7 @@ describe('dates', () => {
   });
 
   it('loses nothing to a clock that was 10 days ahead', async () => {
-    for (const day of ['18', '08', '09']) await chantAt(`2027-01-${day}T06:00+05:30`, 1);
+    for (const day of ['18', '08', '09']) await chantSessionAt(`2027-01-${day}T06:00+05:30`, 1);
     expect(getFigures()).toMatchObject({ streak: 2, lifetime: 3 });
   });
 });
